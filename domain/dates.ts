@@ -1,0 +1,33 @@
+import {DateTime} from 'luxon';
+import {z} from 'zod';
+
+/** Gives the present moment in epoch milliseconds. */
+export type Clock = () => number;
+
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+/** A calendar date, `YYYY-MM-DD`. It stays a string so that no time zone can shift it. */
+export const dateSchema = z.iso.date();
+
+/** A moment in ISO 8601, with `Z` or an offset. */
+export const instantSchema = z.iso.datetime({offset: true});
+
+export function toInstant(epochMilliseconds: number): string {
+    return new Date(epochMilliseconds).toISOString();
+}
+
+export function toDate(moment: DateTime): string {
+    return moment.toFormat('yyyy-MM-dd', {numberingSystem: 'latn'});
+}
+
+/** Keeps the instant's own offset, so that a unit's times read the same on a phone in any time zone. */
+export function atItsOffset(instant: string): DateTime {
+    return DateTime.fromISO(instant, {setZone: true});
+}
+
+export function addDays(date: string, days: number): string {
+    return toDate(DateTime.fromISO(date, {zone: 'utc'}).plus({days}));
+}
