@@ -1,0 +1,37 @@
+import {readdirSync, readFileSync} from 'node:fs';
+import {join} from 'node:path';
+import Sqlite, {type Database} from 'better-sqlite3';
+
+const MIGRATIONS_FOLDER = join(__dirname, 'migrations');
+
+/** Opens the file, or creates it, and brings it up to date. */
+export function openDatabase(path: string): Database {
+    const db = new Sqlite(path);
+    db.pragma('journal_mode = WAL');
+    // With less than FULL, a power cut can undo a booking that the member saw confirmed.
+    db.pragma('synchronous = FULL');
+    db.pragma('foreign_keys = ON');
+    migrate(db);
+    return db;
+}
+
+function migrate(db: Database): void {
+    const migrations = readdirSync(MIGRATIONS_FOLDER)
+        .filter(file => file.endsWith('.sql'))
+        .sort()
+        .map(file => ({file, version: Number.parseInt(file, 10)}));
+    const storedVersion = Number(db.pragma('user_version', {simple: true}));
+    const latestVersion = Math.max(...migrations.map(migration => migration.version));
+    if (storedVersion > latestVersion) {
+        throw new Error(
+            `The database is at version ${storedVersion}, newer than this server (${latestVersion}). Run a newer release.`,
+        );
+    }
+
+    for (const {file, version} of migrations.filter(migration => migration.version > storedVersion)) {
+        db.transaction(() => {
+            db.exec(readFileSync(join(MIGRATIONS_FOLDER, file), 'utf8'));
+            db.pragma(`user_version = ${version}`);
+        })();
+    }
+}
