@@ -1,0 +1,142 @@
+import {z} from 'zod';
+import {isValidIdentifier, normalizeIdentifier} from '../../../domain/identifiers';
+import {MAX_QUANTITY, type Measure, MEASURES} from '../../../domain/quantities';
+import type {Context} from '../../context';
+import {looseName} from './header';
+import {readDate, readInstant, readYear} from './moments';
+import {type DecimalMark, type NumberRules, readScaled} from './numbers';
+import {CellProblem} from './problems';
+
+const MAX_TEXT_LENGTH = 200;
+const MAX_CODE_LENGTH = 40;
+const MAX_REAIS = 10_000_000_000;
+const QUOTED_LENGTH = 40;
+
+type Cell<Value> = z.ZodType<Value, string>;
+
+/** `max` is in the file's own unit (reais, tonnes). A number cannot be negative unless it is `signed`. */
+type Range = Partial<Pick<NumberRules, 'max' | 'signed'>>;
+
+/** What the row schema of a kind of file is built from. Every value can be bound to SQL as it is. */
+export interface Cells {
+    text(maxLength?: number): Cell<string>;
+    /** Text that identifies something, which a spreadsheet may have ruined by taking it for a number. */
+    code: Cell<string>;
+    choice<const Value extends string>(values: readonly Value[], aliases?: Record<string, NoInfer<Value>>): Cell<Value>;
+    measure: Cell<Measure>;
+    yesNo: Cell<0 | 1>;
+    cents(range?: Range): Cell<number>;
+    thousandths(range?: Range): Cell<number>;
+    whole(range?: Range): Cell<number>;
+    /** A plain number with up to `places` decimals, such as a price, a rate or a percentage. */
+    decimal(rules: Range & {places: number}): Cell<number>;
+    year: Cell<number>;
+    date: Cell<string>;
+    /** Epoch milliseconds. */
+    instant: Cell<number>;
+    registration: Cell<string>;
+    /** The id of the member with that registration. Name its field `memberId`. */
+    memberId: Cell<string>;
+    /** Null when the cell is empty, and absent when the column is left out, so `{...stored, ...row}` merges it. */
+    optional<Value>(cell: Cell<Value>): z.ZodOptional<Cell<Value | null>>;
+}
+
+export function cellSchemas({db, settings}: Context, mark?: DecimalMark): Cells {
+    const selectMember = db.prepare<{registration: string}, {id: string}>(`
+        SELECT id FROM members WHERE registration = :registration
+    `);
+
+    function readMemberId(text: string): string {
+        const member = selectMember.get({registration: readRegistration(text)});
+        if (!member) {
+            throw new CellProblem('is not the registration of a known member');
+        }
+        return member.id;
+    }
+
+    function scaled(places: number, {max = MAX_QUANTITY, signed}: Range = {}): (text: string) => number {
+        return text => readScaled(text.replace(/R\$\s*|\s*%$/g, ''), {places, max, signed}, mark);
+    }
+
+    return {
+        text: (maxLength = MAX_TEXT_LENGTH) => cellOf(text => readText(text, maxLength)),
+        code: cellOf(readCode),
+        choice,
+        measure: choice(MEASURES, {sc: 'bag', saca: 'bag'}),
+        yesNo: choice(['yes', 'no'], YES_NO_ALIASES).transform(answer => (answer === 'yes' ? 1 : 0)),
+        cents: range => cellOf(scaled(2, {max: MAX_REAIS, ...range})),
+        thousandths: range => cellOf(scaled(3, range)),
+        whole: range => cellOf(scaled(0, range)),
+        decimal: ({places, ...range}) => cellOf(scaled(places, range)).transform(count => count / 10 ** places),
+        year: cellOf(readYear),
+        date: cellOf(readDate),
+        instant: cellOf(text => readInstant(text, settings.TIME_ZONE)),
+        registration: cellOf(readRegistration),
+        memberId: cellOf(readMemberId),
+        optional: cell =>
+            z
+                .string()
+                .transform(text => text || null)
+                .pipe(cell.nullable())
+                .optional(),
+    };
+}
+
+const YES_NO_ALIASES = {true: 'yes', 1: 'yes', sim: 'yes', s: 'yes', false: 'no', 0: 'no', não: 'no', n: 'no'} as const;
+
+function cellOf<Value>(read: (text: string) => Value): Cell<Value> {
+    return z.string().transform((text, check) => {
+        if (text === '') {
+            check.addIssue('The cell is empty.');
+            return z.NEVER;
+        }
+        try {
+            return read(text);
+        } catch (error) {
+            if (!(error instanceof CellProblem)) {
+                throw error;
+            }
+            const quoted = text.length > QUOTED_LENGTH ? `${text.slice(0, QUOTED_LENGTH)}…` : text;
+            check.addIssue(`"${quoted}" ${error.message}.`);
+            return z.NEVER;
+        }
+    });
+}
+
+function choice<const Value extends string>(
+    values: readonly Value[],
+    aliases: Record<string, NoInfer<Value>> = {},
+): Cell<Value> {
+    const valuesByName = new Map(values.map(value => [looseName(value), value]));
+    for (const [alias, value] of Object.entries(aliases)) {
+        valuesByName.set(looseName(alias), value);
+    }
+    return cellOf(text => {
+        const value = valuesByName.get(looseName(text));
+        if (!value) {
+            throw new CellProblem(`is not one of: ${values.join(', ')}`);
+        }
+        return value;
+    });
+}
+
+function readText(text: string, maxLength: number): string {
+    if (text.length > maxLength) {
+        throw new CellProblem(`is longer than ${maxLength} characters`);
+    }
+    return text.normalize();
+}
+
+function readCode(text: string): string {
+    if (/^\d([.,]\d+)?E\+\d+$/i.test(text)) {
+        throw new CellProblem('is in scientific notation, which loses digits. Export the column as text');
+    }
+    return readText(text, MAX_CODE_LENGTH);
+}
+
+function readRegistration(text: string): string {
+    if (!isValidIdentifier('registration', readCode(text))) {
+        throw new CellProblem('is not a registration of 1 to 10 digits');
+    }
+    return normalizeIdentifier('registration', text);
+}

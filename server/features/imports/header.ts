@@ -1,0 +1,79 @@
+import type {z} from 'zod';
+import type {FileProblem} from '../../http/errors';
+import {type CsvText, firstCells} from './csv';
+import {refusedFile, unreadableFile} from './problems';
+
+const DELIMITERS = [';', ',', '\t'];
+const LINES_SEARCHED = 50;
+
+type Shape = Record<string, z.ZodType>;
+
+/** The file from its header onward. */
+export interface Table extends CsvText {
+    /** Where each field is. One whose column is left out is not listed. */
+    positions: Array<{field: string; index: number}>;
+    /** Cells up to the header's last name. */
+    width: number;
+}
+
+/** The field `taxIdType` is read from the column `tax_id_type`. Files know members only by `registration`. */
+export function columnOf(field: string): string {
+    return field === 'memberId' ? 'registration' : field.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
+}
+
+/** What is left of a name when case, accents, spaces, hyphens and underscores do not count. */
+export function looseName(name: string): string {
+    return name
+        .normalize('NFD')
+        .replace(/[\p{Mark}\s_-]/gu, '')
+        .toLowerCase();
+}
+
+/** The header is the line that, split by one of the delimiters, names the most columns of this kind of file. */
+export function findTable(text: string, shape: Shape): Table {
+    if (text.trim() === '') {
+        throw unreadableFile('The file is empty.');
+    }
+    const fields = Object.keys(shape);
+    const candidates = [...possibleStarts(text)].map(start => asTable(start, fields));
+    const table = candidates.reduce((best, next) => (next.positions.length > best.positions.length ? next : best));
+    if (table.positions.length === 0) {
+        throw unreadableFile(`The file has no header. Name its columns: ${fields.map(columnOf).join(', ')}.`);
+    }
+
+    const problems = Object.entries(shape).flatMap(([field, schema]) => columnProblems(table, field, schema));
+    if (problems.length > 0) {
+        throw refusedFile(problems);
+    }
+    return table;
+}
+
+function* possibleStarts(text: string): Generator<CsvText> {
+    let offset = 0;
+    for (const [index, line] of text.split('\n', LINES_SEARCHED).entries()) {
+        for (const delimiter of DELIMITERS) {
+            yield {text: text.slice(offset), firstLine: index + 1, delimiter};
+        }
+        offset += line.length + 1;
+    }
+}
+
+function asTable(start: CsvText, fields: string[]): Table {
+    const fieldsByName = new Map(fields.map(field => [looseName(columnOf(field)), field]));
+    const names = firstCells(start).map(looseName);
+    const positions = names.flatMap((name, index) => {
+        const field = fieldsByName.get(name);
+        return field ? [{field, index}] : [];
+    });
+    return {...start, positions, width: names.findLastIndex(name => name !== '') + 1};
+}
+
+function columnProblems(table: Table, field: string, schema: z.ZodType): FileProblem[] {
+    const place = {line: table.firstLine, column: columnOf(field)};
+    const count = table.positions.filter(position => position.field === field).length;
+    if (count > 1) {
+        return [{...place, message: 'The header has this column more than once.'}];
+    }
+    const mayBeLeftOut = schema.safeParse(undefined).success;
+    return count === 0 && !mayBeLeftOut ? [{...place, message: 'This column is missing from the header.'}] : [];
+}

@@ -1,0 +1,84 @@
+import express from 'express';
+import {z} from 'zod';
+import type {Context} from '../../context';
+import type {FileProblem} from '../../http/errors';
+import {type Route, staffRoute} from '../../http/route';
+import {type Cells, cellSchemas} from './cells';
+import {fileText} from './fileText';
+import {DECIMAL_MARKS} from './numbers';
+import {MAX_PROBLEMS, refusedFile, RowProblem} from './problems';
+import {type NumberedRow, readRows, type RowSchema} from './readRows';
+
+const readBytes = express.raw({limit: '64mb', type: () => true});
+
+export const importQuerySchema = z.object({
+    dryRun: z.stringbool().default(false),
+    decimal: z.enum(DECIMAL_MARKS).optional(),
+});
+type ImportQuery = z.infer<typeof importQuerySchema>;
+
+/** `before`, `write` and `after` run in one transaction. Whatever one of them throws undoes all three. */
+interface ImportKind<Row, Query> {
+    kind: string;
+    summary: string;
+    /** `importQuerySchema`, extended if the kind has parameters of its own. */
+    query: z.ZodType<Query>;
+    /** The field `dueDate` reads the column `due_date`, and `memberId` reads `registration`. */
+    row(cell: Cells): RowSchema<Row>;
+    /** The fields that identify a row. */
+    key: Array<keyof NoInfer<Row> & string>;
+    before?(query: Query): void;
+    /** Says whether the row added or altered anything. Throws a `RowProblem` to refuse it. */
+    write(row: Row, query: Query): boolean;
+    after?(changedRows: Row[], query: Query): void;
+}
+
+/** The route that takes one kind of file from the ERP. */
+export function importRoute<Row, Query extends ImportQuery>(context: Context, kind: ImportKind<Row, Query>): Route {
+    return staffRoute({
+        method: 'post',
+        path: `/admin/imports/${kind.kind}`,
+        summary: kind.summary,
+        query: kind.query,
+        reply: z.object({rows: z.int(), changed: z.int()}),
+        middleware: readBytes,
+        prepare: ({request, query}) =>
+            readRows(fileText(request), kind.row(cellSchemas(context, query.decimal)), kind.key),
+        handle({query}, rows) {
+            // A dry run writes like the real thing and is then undone, so the two cannot answer differently.
+            context.db.exec('SAVEPOINT before_file');
+            const changed = writeRows(kind, rows, query);
+            if (query.dryRun) {
+                context.db.exec('ROLLBACK TO before_file');
+            }
+            return {rows: rows.length, changed};
+        },
+    });
+}
+
+function writeRows<Row, Query>(kind: ImportKind<Row, Query>, rows: Array<NumberedRow<Row>>, query: Query): number {
+    const changedRows: Row[] = [];
+    const problems: FileProblem[] = [];
+
+    kind.before?.(query);
+    for (const {line, row} of rows) {
+        try {
+            if (kind.write(row, query)) {
+                changedRows.push(row);
+            }
+        } catch (error) {
+            if (!(error instanceof RowProblem)) {
+                throw error;
+            }
+            problems.push({line, column: error.column, message: error.message});
+        }
+        if (problems.length >= MAX_PROBLEMS) {
+            break;
+        }
+    }
+    if (problems.length > 0) {
+        throw refusedFile(problems);
+    }
+    kind.after?.(changedRows, query);
+    return changedRows.length;
+}

@@ -1,0 +1,7 @@
+import Papa from 'papaparse';
+
+/** Posts a file as the office. `file` is its text, its bytes, or a list of rows keyed by column name. */
+export function importFile(cooperative, kind, file, query = {}) {
+    const body = Array.isArray(file) ? Papa.unparse(file, {delimiter: ';'}) : file;
+    return cooperative.office.post(`/admin/imports/${kind}`).query(query).type('text/csv').send(body);
+}
