@@ -1,5 +1,9 @@
 import {z} from 'zod';
+import {instantSchema} from './dates';
+import {listOf} from './lists';
 import {MEASURES, precisionProblem} from './quantities';
+
+export const productCodeSchema = z.string().min(1).max(100);
 
 export const balanceSchema = z.object({
     productCode: z.string(),
@@ -14,8 +18,25 @@ export const balanceSchema = z.object({
 });
 export type Balance = z.infer<typeof balanceSchema>;
 
+const withdrawalSchema = z.object({
+    pickupId: z.string(),
+    code: z.string(),
+    handedOutAt: instantSchema,
+    quantity: z.number(),
+});
+
+/** The items and `other` always add up to the product's withdrawn figure. */
+export const withdrawalsSchema = listOf(withdrawalSchema).extend({
+    /** What left without a pickup. Negative when the ERP corrected the figure downwards. */
+    other: z.number(),
+});
+export type Withdrawals = z.infer<typeof withdrawalsSchema>;
+
 /** Why this quantity of a product cannot go on a pickup, as a field code. */
 export function bookingProblem(quantity: number, balance: Balance): string | null {
+    if (!balance.isSeed) {
+        return 'notSeed';
+    }
     if (quantity <= 0) {
         return 'notPositive';
     }

@@ -1,0 +1,88 @@
+import type {Page} from '../../../domain/lists';
+import type {Context} from '../../context';
+import {found} from '../../http/errors';
+import {PAGE_LIMIT, toPage} from '../../http/paging';
+import type {UnitPeriod} from '../slots/queries';
+import {type ItemRow, type PickupRow, SELECT_PICKUPS, toPickup} from './rows';
+import {type Cursor, cursorText, type FullPickup, type PickupFilter} from './schemas';
+
+/** Names a pickup as its member does. With anyone else's `memberId` there is no such pickup. */
+export interface OwnPickup {
+    memberId: string;
+    id: string;
+}
+
+interface MemberFilter {
+    memberId: string;
+    productCode: string | null;
+}
+
+interface PickupQueries {
+    own(pickup: OwnPickup): FullPickup;
+    byCode(code: string): FullPickup;
+    pageOf(memberId: string, filter: PickupFilter): Page<FullPickup>;
+    openOf(memberId: string): FullPickup[];
+    openThatEndedBy(moment: number): FullPickup[];
+    within(period: UnitPeriod): FullPickup[];
+}
+
+const BEFORE_ALL_PAGES: Cursor = {startsAt: Number.MAX_SAFE_INTEGER, sequence: 0};
+
+const HAS_PRODUCT = `(
+    :productCode IS NULL
+    OR EXISTS (SELECT 1 FROM seed_pickup_items WHERE pickup_id = pickups.id AND product_code = :productCode)
+)`;
+
+export function pickupQueries({db}: Context): PickupQueries {
+    const selectOwn = db.prepare<OwnPickup, PickupRow>(`
+        ${SELECT_PICKUPS} WHERE pickups.id = :id AND member_id = :memberId
+    `);
+    const selectByCode = db.prepare<{code: string}, PickupRow>(`${SELECT_PICKUPS} WHERE pickups.code = :code`);
+    const selectOpen = db.prepare<MemberFilter, PickupRow>(`
+        ${SELECT_PICKUPS}
+        WHERE member_id = :memberId AND status = 'booked' AND ${HAS_PRODUCT}
+        ORDER BY starts_at, pickups.sequence
+    `);
+    const selectPast = db.prepare<MemberFilter & Cursor, PickupRow>(`
+        ${SELECT_PICKUPS}
+        WHERE member_id = :memberId AND status <> 'booked' AND ${HAS_PRODUCT}
+            AND (starts_at, pickups.sequence) < (:startsAt, :sequence)
+        ORDER BY starts_at DESC, pickups.sequence DESC
+        LIMIT ${PAGE_LIMIT}
+    `);
+    const selectOpenThatEnded = db.prepare<{moment: number}, PickupRow>(`
+        ${SELECT_PICKUPS} WHERE status = 'booked' AND ends_at <= :moment
+    `);
+    const selectWithin = db.prepare<UnitPeriod, PickupRow>(`
+        ${SELECT_PICKUPS}
+        WHERE unit_code = :unitCode AND starts_at >= :from AND starts_at < :to
+        ORDER BY starts_at, pickups.sequence
+    `);
+    const selectItems = db.prepare<{id: string}, ItemRow>(`
+        SELECT
+            product_code AS productCode, product, unit, quantity, handed_out AS handedOut,
+            available, over_balance AS overBalance
+        FROM seed_pickup_item_figures
+        WHERE pickup_id = :id
+        ORDER BY position
+    `);
+
+    function withItems(row: PickupRow): FullPickup {
+        return toPickup(row, selectItems.all({id: row.id}));
+    }
+
+    return {
+        own: pickup => withItems(found(selectOwn.get(pickup))),
+        byCode: code => withItems(found(selectByCode.get({code}))),
+        pageOf(memberId, {productCode, cursor}) {
+            const filter = {memberId, productCode: productCode ?? null};
+            // A member's open pickups are too few to fill a page, so a cursor always points among the past ones.
+            const open = cursor ? [] : selectOpen.all(filter);
+            const past = selectPast.all({...filter, ...(cursor ?? BEFORE_ALL_PAGES)});
+            return toPage([...open, ...past], cursorText, withItems);
+        },
+        openOf: memberId => selectOpen.all({memberId, productCode: null}).map(withItems),
+        openThatEndedBy: moment => selectOpenThatEnded.all({moment}).map(withItems),
+        within: period => selectWithin.all(period).map(withItems),
+    };
+}

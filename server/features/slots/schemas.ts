@@ -1,0 +1,58 @@
+import {z} from 'zod';
+import {dateSchema, DAY, instantSchema, MINUTE} from '../../../domain/dates';
+import {slotSchema} from '../../../domain/units';
+import {reasonSchema} from '../seedPickups/schemas';
+
+const MAX_RANGE = 366 * DAY;
+const MAX_TIMES_A_DAY = 96;
+const MAX_CAPACITY = 100_000;
+
+interface Range {
+    from: string;
+    to: string;
+}
+
+function lengthOf({from, to}: Range): number {
+    return Date.parse(to) - Date.parse(from);
+}
+
+function checkRange(range: Range, problems: z.RefinementCtx): void {
+    if (lengthOf(range) < 0) {
+        problems.addIssue({code: 'custom', path: ['to'], message: 'beforeFrom'});
+    }
+    if (lengthOf(range) > MAX_RANGE) {
+        problems.addIssue({code: 'custom', path: ['to'], message: 'rangeTooLong'});
+    }
+}
+
+/** Both dates are included. */
+export const dateRangeSchema = z.object({from: dateSchema, to: dateSchema}).superRefine(checkRange);
+export type DateRange = z.infer<typeof dateRangeSchema>;
+
+export const slotPlanSchema = dateRangeSchema.safeExtend({
+    /** 1 is Monday. */
+    weekdays: z.array(z.int().min(1).max(7)).min(1, 'required').max(7),
+    times: z
+        .array(z.iso.time({precision: z.TimePrecision.Minute}))
+        .min(1, 'required')
+        .max(MAX_TIMES_A_DAY),
+    minutes: z
+        .int()
+        .min(1)
+        .max(DAY / MINUTE),
+    capacity: z.int().min(1).max(MAX_CAPACITY),
+});
+export type SlotPlan = z.infer<typeof slotPlanSchema>;
+
+export const slotChangeSchema = z.object({
+    capacity: z.int().min(0).max(MAX_CAPACITY).optional(),
+    closed: z.boolean().optional(),
+});
+
+/** `to` is excluded. */
+export const closureSchema = z
+    .object({from: instantSchema, to: instantSchema, reason: reasonSchema})
+    .superRefine(checkRange);
+
+export const staffSlotSchema = slotSchema.extend({closed: z.boolean()});
+export type StaffSlot = z.infer<typeof staffSlotSchema>;
