@@ -1,4 +1,5 @@
 import type {Context} from '../context';
+import {balancesImport} from '../features/balances/balancesImport';
 import {balanceRoutes} from '../features/balances/routes';
 import {counterStaffRoutes} from '../features/counter/staffRoutes';
 import {handOutStaffRoutes} from '../features/handOuts/staffRoutes';
@@ -20,4 +21,5 @@ export const seedsFeatures: Array<(context: Context) => Route[]> = [
     handOutStaffRoutes,
     slotStaffRoutes,
     unitStaffRoutes,
+    balancesImport,
 ];

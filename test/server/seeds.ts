@@ -1,8 +1,9 @@
 import {DateTime} from 'luxon';
-import {MINUTE} from '../../domain/dates';
+import {MINUTE, toInstant} from '../../domain/dates';
 import {toThousandths} from '../../domain/quantities';
 import {slotQueries} from '../../server/features/slots/queries';
 import {unitQueries} from '../../server/features/units/queries';
+import {importFile} from './imports';
 import {addMember} from './members';
 
 export const UNIT_CODE = 'CENTRAL';
@@ -100,4 +101,24 @@ export function bookedIn(cooperative, slot) {
 export function handOut(cooperative, pickup, quantity = undefined) {
     const body = quantity === undefined ? {} : {items: [{productCode: SOY, quantity}]};
     return cooperative.counter.post(`/admin/seed-pickups/${pickup.code}/hand-out`, body);
+}
+
+/** A line of a balances file, by default the one that `addBalance` stores. */
+export function balanceLine(member, cells = {}) {
+    return {
+        registration: member.registration,
+        product_code: SOY,
+        product: 'Soybean TX 6410',
+        is_seed: 'yes',
+        unit: 'bag',
+        contracted: 100,
+        withdrawn: 60,
+        ...cells,
+    };
+}
+
+/** Sends a balances file of that one line, by default as of now. */
+export function importBalance(cooperative, member, cells = {}, query = {}) {
+    const asOf = toInstant(cooperative.clock());
+    return importFile(cooperative, 'balances', [balanceLine(member, cells)], {asOf, ...query});
 }

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {instantSchema, toInstant} from '../../../domain/dates';
-import {fromThousandths, MEASURES} from '../../../domain/quantities';
+import {fromThousandths, type Measure, MEASURES} from '../../../domain/quantities';
 import type {Context} from '../../context';
 
 /** One product of one pickup. `code` and `productCode` identify it. */
@@ -19,8 +19,16 @@ interface HandOutRow extends Omit<HandOut, 'handedOutAt'> {
     handedOutAt: number;
 }
 
+export interface HandOutTotal {
+    memberId: string;
+    productCode: string;
+    unit: Measure;
+    thousandths: number;
+}
+
 interface HandOutQueries {
     between(after: number, upTo: number): HandOut[];
+    totalsAfter(after: number): HandOutTotal[];
 }
 
 export function handOutQueries({db}: Context): HandOutQueries {
@@ -34,8 +42,17 @@ export function handOutQueries({db}: Context): HandOutQueries {
         WHERE handed_out_at > :after AND handed_out_at <= :upTo
         ORDER BY handed_out_at, sequence, position
     `);
+    const selectTotals = db.prepare<{after: number}, HandOutTotal>(`
+        SELECT member_id AS memberId, product_code AS productCode, unit, sum(quantity) AS thousandths
+        FROM hand_outs
+        WHERE handed_out_at > :after
+        GROUP BY member_id, product_code, unit
+    `);
 
-    return {between: (after, upTo) => selectBetween.all({after, upTo}).map(toHandOut)};
+    return {
+        between: (after, upTo) => selectBetween.all({after, upTo}).map(toHandOut),
+        totalsAfter: after => selectTotals.all({after}),
+    };
 }
 
 function toHandOut(row: HandOutRow): HandOut {

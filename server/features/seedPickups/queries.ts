@@ -24,6 +24,7 @@ interface PickupQueries {
     openOf(memberId: string): FullPickup[];
     openThatEndedBy(moment: number): FullPickup[];
     within(period: UnitPeriod): FullPickup[];
+    codesOverBalance(): string[];
 }
 
 const BEFORE_ALL_PAGES: Cursor = {startsAt: Number.MAX_SAFE_INTEGER, sequence: 0};
@@ -66,6 +67,9 @@ export function pickupQueries({db}: Context): PickupQueries {
         WHERE pickup_id = :id
         ORDER BY position
     `);
+    const selectOverBalance = db.prepare<[], {code: string}>(`
+        SELECT DISTINCT code FROM seed_pickup_item_figures WHERE status = 'booked' AND over_balance
+    `);
 
     function withItems(row: PickupRow): FullPickup {
         return toPickup(row, selectItems.all({id: row.id}));
@@ -84,5 +88,6 @@ export function pickupQueries({db}: Context): PickupQueries {
         openOf: memberId => selectOpen.all({memberId, productCode: null}).map(withItems),
         openThatEndedBy: moment => selectOpenThatEnded.all({moment}).map(withItems),
         within: period => selectWithin.all(period).map(withItems),
+        codesOverBalance: () => selectOverBalance.all().map(row => row.code),
     };
 }
