@@ -12,6 +12,10 @@ const MAX_CODE_LENGTH = 40;
 const MAX_REAIS = 10_000_000_000;
 const QUOTED_LENGTH = 40;
 
+// A spreadsheet set to Portuguese rewrites true and false as verdadeiro and falso.
+const YES = ['yes', 'y', 'true', '1', 'sim', 's', 'verdadeiro'];
+const NO = ['no', 'n', 'false', '0', 'nao', 'falso'];
+
 type Cell<Value> = z.ZodType<Value, string>;
 
 /** `max` is in the file's own unit (reais, tonnes). A number cannot be negative unless it is `signed`. */
@@ -55,7 +59,7 @@ export function cellSchemas({db, settings}: Context, mark?: DecimalMark): Cells 
     }
 
     function scaled(places: number, {max = MAX_QUANTITY, signed}: Range = {}): (text: string) => number {
-        return text => readScaled(text.replace(/R\$\s*|\s*%$/g, ''), {places, max, signed}, mark);
+        return text => readScaled(text, {places, max, signed}, mark);
     }
 
     return {
@@ -63,11 +67,14 @@ export function cellSchemas({db, settings}: Context, mark?: DecimalMark): Cells 
         code: cellOf(readCode),
         choice,
         measure: choice(MEASURES, {sc: 'bag', saca: 'bag'}),
-        yesNo: choice(['yes', 'no'], YES_NO_ALIASES).transform(answer => (answer === 'yes' ? 1 : 0)),
+        yesNo: cellOf(readYesNo),
         cents: range => cellOf(scaled(2, {max: MAX_REAIS, ...range})),
         thousandths: range => cellOf(scaled(3, range)),
         whole: range => cellOf(scaled(0, range)),
-        decimal: ({places, ...range}) => cellOf(scaled(places, range)).transform(count => count / 10 ** places),
+        decimal({places, ...range}) {
+            const read = scaled(places, range);
+            return cellOf(text => read(text.replace(/\s?%$/, '')) / 10 ** places);
+        },
         year: cellOf(readYear),
         date: cellOf(readDate),
         instant: cellOf(text => readInstant(text, settings.TIME_ZONE)),
@@ -81,8 +88,6 @@ export function cellSchemas({db, settings}: Context, mark?: DecimalMark): Cells 
                 .optional(),
     };
 }
-
-const YES_NO_ALIASES = {true: 'yes', 1: 'yes', sim: 'yes', s: 'yes', false: 'no', 0: 'no', não: 'no', n: 'no'} as const;
 
 function cellOf<Value>(read: (text: string) => Value): Cell<Value> {
     return z.string().transform((text, check) => {
@@ -120,6 +125,14 @@ function choice<const Value extends string>(
     });
 }
 
+function readYesNo(text: string): 0 | 1 {
+    const answer = looseName(text);
+    if (!YES.includes(answer) && !NO.includes(answer)) {
+        throw new CellProblem('is neither yes nor no');
+    }
+    return YES.includes(answer) ? 1 : 0;
+}
+
 function readText(text: string, maxLength: number): string {
     if (text.length > maxLength) {
         throw new CellProblem(`is longer than ${maxLength} characters`);
@@ -135,7 +148,9 @@ function readCode(text: string): string {
 }
 
 function readRegistration(text: string): string {
-    if (!isValidIdentifier('registration', readCode(text))) {
+    // Dropping the punctuation of `1001.0` or `-1001` would name a member that the file did not mean.
+    const isSignedOrDecimal = /^-|\.\d\d?$|\d{4}\./.test(text);
+    if (!isValidIdentifier('registration', readCode(text)) || isSignedOrDecimal) {
         throw new CellProblem('is not a registration of 1 to 10 digits');
     }
     return normalizeIdentifier('registration', text);

@@ -1,8 +1,8 @@
 import Papa from 'papaparse';
 import {unreadableFile} from './problems';
 
-/** Characters read between two turns of the event loop, and so also the most that one row can hold. */
-export const BATCH_LENGTH = 32_000;
+/** Characters read between two turns of the event loop. No real row is longer. */
+const BATCH_LENGTH = 32_000;
 
 /** A row as the file has it. It spans several lines when a quoted cell does. */
 export interface CsvRow {
@@ -19,22 +19,24 @@ export interface CsvText {
 }
 
 export function firstCells({text, delimiter}: CsvText): string[] {
-    return Papa.parse<string[]>(text.slice(0, BATCH_LENGTH), {delimiter, newline: '\n', preview: 1}).data[0] ?? [];
+    const piece = withoutSpacesBeforeQuotes(text.slice(0, BATCH_LENGTH), delimiter);
+    return Papa.parse<string[]>(piece, {delimiter, newline: '\n', preview: 1}).data[0] ?? [];
 }
 
 /** The rows that are not empty, a batch at a time. */
 export function* csvBatches({text, firstLine, delimiter}: CsvText): Generator<CsvRow[]> {
-    let rest = text;
     let line = firstLine;
-    while (rest !== '') {
-        const isLastBatch = rest.length <= BATCH_LENGTH;
-        const parsed = parseRows(rest.slice(0, BATCH_LENGTH), delimiter);
-        // The batch may end in the middle of its last row, so that row starts the next one.
-        const wholeRows = isLastBatch ? parsed : parsed.slice(0, -1);
+    let unfinishedRow = '';
+    for (let start = 0; start < text.length; start += BATCH_LENGTH) {
+        const end = start + BATCH_LENGTH;
+        const piece = withoutSpacesBeforeQuotes(unfinishedRow + text.slice(start, end), delimiter);
+        const parsed = parseRows(piece, delimiter);
+        const wholeRows = end < text.length ? parsed.slice(0, -1) : parsed;
         const lastRow = wholeRows.at(-1);
         if (!lastRow) {
-            throw unreadableFile('The row is too long, or has a quote (") that is never closed.', line);
+            throw unreadableFile('The row is too long, or a quote (") opens a cell and is not closed.', line);
         }
+        unfinishedRow = piece.slice(lastRow.meta.cursor);
 
         const batch: CsvRow[] = [];
         for (const {data, errors} of wholeRows) {
@@ -42,8 +44,13 @@ export function* csvBatches({text, firstLine, delimiter}: CsvText): Generator<Cs
             line += linesSpanned(data);
         }
         yield batch.filter(row => row.cells.some(cell => cell !== ''));
-        rest = rest.slice(lastRow.meta.cursor);
     }
+}
+
+/** The parser sees a cell as quoted only if the quote is its first character, and would keep those of `a; "b"`. */
+function withoutSpacesBeforeQuotes(text: string, delimiter: string): string {
+    const quotedCell = new RegExp(`(^|${delimiter}) *((?:"[^"]*")+)`, 'gm');
+    return text.replace(quotedCell, '$1$2');
 }
 
 function parseRows(text: string, delimiter: string): Array<Papa.ParseStepResult<string[]>> {

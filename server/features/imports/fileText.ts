@@ -3,29 +3,30 @@ import type {Request} from 'express';
 import {Refusal} from '../../http/errors';
 import {unreadableFile} from './problems';
 
-const SPREADSHEET = 'This is a spreadsheet or an archive, not text. Save it as CSV and send that.';
-const UTF_16 = 'The file is in UTF-16. Save it as UTF-8, or send it with Content-Type: text/csv; charset=utf-16.';
+/** The first bytes of a zip archive, which .xlsx and .ods files are, and of an .xls file. */
+const SPREADSHEET_SIGNATURES = [Buffer.from('504b0304', 'hex'), Buffer.from('d0cf11e0', 'hex')];
 
-/** How the files that offices send by mistake begin, in hexadecimal. */
-const SIGNATURES = [
-    {start: '504b0304', cause: SPREADSHEET},
-    {start: 'd0cf11e0', cause: SPREADSHEET},
-    {start: 'fffe', cause: UTF_16},
-    {start: 'feff', cause: UTF_16},
-];
-
-/** The request's body as text, with every line ending in `\n`. */
+/** The request's body as text, with `\n` between its lines. */
 export function fileText(request: Request): string {
     const bytes: Buffer = request.body ?? Buffer.alloc(0);
+    if (SPREADSHEET_SIGNATURES.some(signature => signature.equals(bytes.subarray(0, signature.length)))) {
+        throw unreadableFile('This is a spreadsheet or an archive, not text. Save it as CSV and send that.');
+    }
+
     const charset = request.get('Content-Type')?.match(/charset="?([^";\s]+)/i)?.[1] ?? 'utf-8';
     const decoder = strictDecoder(charset);
-    try {
-        return decoder.decode(bytes).replace(/\r\n?/g, '\n');
-    } catch {
-        const signature = SIGNATURES.find(({start}) => bytes.toString('hex', 0, start.length / 2) === start);
+    if (bytes.includes(0) && !decoder.encoding.startsWith('utf-16')) {
         throw unreadableFile(
-            signature?.cause ??
-                `The file is not in ${decoder.encoding}. Send it with Content-Type: text/csv; charset=windows-1252.`,
+            'The file is in UTF-16, or is not text. Save it as CSV in UTF-8, or add charset=utf-16 to Content-Type.',
+        );
+    }
+    try {
+        // Unless it streams, Node 20 reads windows-1252 as Latin-1, which ruins dashes and curly quotes.
+        const text = decoder.decode(bytes, {stream: true}) + decoder.decode();
+        return text.replace(/\r\n?/g, '\n').trimEnd();
+    } catch {
+        throw unreadableFile(
+            `The file is not in ${decoder.encoding}. Send it with Content-Type: text/csv; charset=windows-1252.`,
         );
     }
 }

@@ -31,7 +31,7 @@ export function looseName(name: string): string {
 
 /** The header is the line that, split by one of the delimiters, names the most columns of this kind of file. */
 export function findTable(text: string, shape: Shape): Table {
-    if (text.trim() === '') {
+    if (text === '') {
         throw unreadableFile('The file is empty.');
     }
     const fields = Object.keys(shape);

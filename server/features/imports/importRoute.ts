@@ -1,10 +1,11 @@
-import express from 'express';
+import express, {type Request} from 'express';
 import {z} from 'zod';
 import type {Context} from '../../context';
-import type {FileProblem} from '../../http/errors';
+import {type FileProblem, Refusal} from '../../http/errors';
 import {type Route, staffRoute} from '../../http/route';
 import {type Cells, cellSchemas} from './cells';
 import {fileText} from './fileText';
+import {looseName} from './header';
 import {DECIMAL_MARKS} from './numbers';
 import {MAX_PROBLEMS, refusedFile, RowProblem} from './problems';
 import {type NumberedRow, readRows, type RowSchema} from './readRows';
@@ -27,7 +28,7 @@ interface ImportKind<Row, Query> {
     row(cell: Cells): RowSchema<Row>;
     /** The fields that identify a row. */
     key: Array<keyof NoInfer<Row> & string>;
-    before?(query: Query): void;
+    before?(query: Query, rows: Row[]): void;
     /** Says whether the row added or altered anything. Throws a `RowProblem` to refuse it. */
     write(row: Row, query: Query): boolean;
     after?(changedRows: Row[], query: Query): void;
@@ -42,8 +43,10 @@ export function importRoute<Row, Query extends ImportQuery>(context: Context, ki
         query: kind.query,
         reply: z.object({rows: z.int(), changed: z.int()}),
         middleware: readBytes,
-        prepare: ({request, query}) =>
-            readRows(fileText(request), kind.row(cellSchemas(context, query.decimal)), kind.key),
+        prepare({request, query}) {
+            refuseMisspeltDryRun(request);
+            return readRows(fileText(request), kind.row(cellSchemas(context, query.decimal)), kind.key);
+        },
         handle({query}, rows) {
             // A dry run writes like the real thing and is then undone, so the two cannot answer differently.
             context.db.exec('SAVEPOINT before_file');
@@ -56,11 +59,22 @@ export function importRoute<Row, Query extends ImportQuery>(context: Context, ki
     });
 }
 
+/** Unknown parameters are ignored, which would turn `dry_run=true` into a real import. */
+function refuseMisspeltDryRun(request: Request): void {
+    const misspelt = Object.keys(request.query).find(name => name !== 'dryRun' && looseName(name) === 'dryrun');
+    if (misspelt) {
+        throw new Refusal('invalid', {fields: {[misspelt]: 'invalid'}, message: 'The parameter is spelt dryRun.'});
+    }
+}
+
 function writeRows<Row, Query>(kind: ImportKind<Row, Query>, rows: Array<NumberedRow<Row>>, query: Query): number {
     const changedRows: Row[] = [];
     const problems: FileProblem[] = [];
 
-    kind.before?.(query);
+    kind.before?.(
+        query,
+        rows.map(({row}) => row),
+    );
     for (const {line, row} of rows) {
         try {
             if (kind.write(row, query)) {

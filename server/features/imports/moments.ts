@@ -5,8 +5,8 @@ import {CellProblem} from './problems';
 const FIRST_YEAR = 1900;
 const LAST_YEAR = 2200;
 
-const YEAR_FIRST = /^(?<year>\d{4})[-/.](?<month>\d\d?)[-/.](?<day>\d\d?)(?:(?:T|,?\s+)(?<time>.+))?$/;
-const DAY_FIRST = /^(?<day>\d\d?)[-/.](?<month>\d\d?)[-/.](?<year>\d{4})(?:,?\s+(?<time>.+))?$/;
+const YEAR_FIRST = /^(?<year>\d{4})[-/.](?<month>\d\d?)[-/.](?<day>\d\d?)(?:(?:T|,?\s+)(?<time>\d\d?:\d\d.*))?$/;
+const DAY_FIRST = /^(?<day>\d\d?)[-/.](?<month>\d\d?)[-/.](?<year>\d{4})(?:,?\s+(?<time>\d\d?:\d\d.*))?$/;
 
 /** Takes a harvest year also as it is shown: `2026/27` is 2026. */
 export function readYear(text: string): number {

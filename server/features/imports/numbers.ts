@@ -4,9 +4,12 @@ export const DECIMAL_MARKS = ['comma', 'point'] as const;
 export type DecimalMark = (typeof DECIMAL_MARKS)[number];
 
 const NOTATIONS: Record<DecimalMark, RegExp> = {
-    comma: /^(?<whole>\d*|[1-9]\d{0,2}(?:[.\s]\d{3})+)(?:,(?<fraction>\d+))?$/,
-    point: /^(?<whole>\d*|[1-9]\d{0,2}(?:[,\s]\d{3})+)(?:\.(?<fraction>\d+))?$/,
+    comma: /^(?<whole>\d*|[1-9]\d{0,2}(?:[.\s]\d{3})+)(?:,(?<fraction>\d{1,30}))?$/,
+    point: /^(?<whole>\d*|[1-9]\d{0,2}(?:[,\s]\d{3})+)(?:\.(?<fraction>\d{1,30}))?$/,
 };
+
+const SIGN_AND_CURRENCY = /^(?:R\$\s*[-−+]?|[-−+]\s*(?:R\$)?)\s*/;
+const MINUS = /[-−]/;
 
 export interface NumberRules {
     places: number;
@@ -22,8 +25,7 @@ interface Reading {
 
 /** The number as a whole count of its last place: `31,5` with two places is 3150. Made from the digits, so exact. */
 export function readScaled(text: string, {places, max, signed}: NumberRules, mark?: DecimalMark): number {
-    const isNegative = /^[-−]/.test(text);
-    const {whole, fraction} = onlyReading(text.replace(/^[-−+]\s*/, ''), mark);
+    const {whole, fraction} = onlyReading(text.replace(SIGN_AND_CURRENCY, ''), mark);
     if (fraction.length > places) {
         throw new CellProblem(places === 0 ? 'must be a whole number' : `has more than ${places} decimals`);
     }
@@ -31,7 +33,7 @@ export function readScaled(text: string, {places, max, signed}: NumberRules, mar
     if (size > max * 10 ** places) {
         throw new CellProblem(`is past the limit of ${max}`);
     }
-    if (!isNegative || size === 0) {
+    if (!MINUS.test(text) || size === 0) {
         return size;
     }
     if (!signed) {

@@ -15,6 +15,7 @@ export interface MemberDetails {
 interface MemberImportQueries {
     selectMember: Statement<[{registration: string}], MemberDetails & {id: string}>;
     selectOtherHolder: Statement<[{registration: string; taxId: string}], {registration: string}>;
+    releaseOldTaxId: Statement<[{registration: string; taxId: string}]>;
     insertMember: Statement<[MemberDetails & {id: string; now: number}]>;
     updateMember: Statement<[MemberDetails]>;
 }
@@ -28,6 +29,10 @@ export function memberImportQueries({db}: Context): MemberImportQueries {
         `),
         selectOtherHolder: db.prepare(`
             SELECT registration FROM members WHERE tax_id = :taxId AND registration <> :registration
+        `),
+        // The column is unique and cannot be empty, so the member's id stands in until their row is written.
+        releaseOldTaxId: db.prepare(`
+            UPDATE members SET tax_id = id WHERE registration = :registration AND tax_id <> :taxId
         `),
         insertMember: db.prepare(`
             INSERT INTO members (id, registration, tax_id_type, tax_id, name, email, phone, address, active, created_at)

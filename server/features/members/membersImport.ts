@@ -43,6 +43,13 @@ function fullTaxId({taxIdType, taxId}: MemberRow): string {
 export function membersImport(context: Context): Route[] {
     const queries = memberImportQueries(context);
 
+    /** Lets one file move a tax number from one member to another, whichever of the two rows comes first. */
+    function releaseOldTaxIds(rows: MemberRow[]): void {
+        for (const row of rows) {
+            queries.releaseOldTaxId.run({registration: row.registration, taxId: fullTaxId(row)});
+        }
+    }
+
     function write(row: MemberRow): boolean {
         const stored = queries.selectMember.get(row);
         const merged = {...NO_CONTACTS, ...stored, ...row};
@@ -66,6 +73,7 @@ export function membersImport(context: Context): Route[] {
             query: importQuerySchema,
             row: memberRow,
             key: ['registration'],
+            before: (_query, rows) => releaseOldTaxIds(rows),
             write,
         }),
     ];
