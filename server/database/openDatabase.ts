@@ -11,6 +11,7 @@ export function openDatabase(path: string): Database {
     // With less than FULL, a power cut can undo a booking that the member saw confirmed.
     db.pragma('synchronous = FULL');
     db.pragma('foreign_keys = ON');
+    db.pragma('temp_store = MEMORY');
     migrate(db);
     return db;
 }

@@ -19,7 +19,10 @@ export function authentication(context: Context): Authentication {
     return {
         member(request, options) {
             const caller = tokens.verify(bearerOf(request));
-            activity.admit(caller.sessionId, options);
+            const state = activity.visit(caller.sessionId, options);
+            if (state !== 'active') {
+                throw new Refusal(state === 'idle' ? 'sessionIdle' : 'signedOut');
+            }
             return caller;
         },
         staff(request, {openToCounter}) {

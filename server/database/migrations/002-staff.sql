@@ -15,3 +15,11 @@ CREATE TABLE audit_entries (
     body TEXT,
     created_at INTEGER NOT NULL
 ) STRICT;
+
+CREATE TABLE support_channels (
+    sequence INTEGER PRIMARY KEY,
+    code TEXT NOT NULL UNIQUE,
+    kind TEXT NOT NULL CHECK (kind IN ('phone', 'email')),
+    label TEXT NOT NULL,
+    value TEXT NOT NULL
+) STRICT;

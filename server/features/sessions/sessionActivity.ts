@@ -1,37 +1,66 @@
 import {MINUTE} from '../../../domain/dates';
 import type {Context} from '../../context';
-import {Refusal} from '../../http/errors';
 
 const IDLE_LIMIT = 15 * MINUTE;
 
-/** A write on every request would cost more than the request itself. */
-const WRITE_INTERVAL = MINUTE;
+/** A write to the disk on every request would cost more than the request itself. */
+const SAVE_INTERVAL = MINUTE;
+
+interface ActivityRow {
+    savedAt: number;
+    activeAt: number;
+}
 
 interface SessionActivity {
-    /** Refuses a session that has ended or gone idle. */
-    admit(sessionId: string, options: {isActivity: boolean}): void;
+    /** The session's state as a request arrives. Activity keeps an active session so, and does not revive an idle one. */
+    visit(sessionId: string, options: {isActivity: boolean}): 'active' | 'idle' | 'ended';
+    /** Moves what is only in memory to the disk. */
+    saveAll(): void;
 }
 
 export function sessionActivity({db, clock}: Context): SessionActivity {
-    const selectSession = db.prepare<{sessionId: string; now: number}, {lastActiveAt: number}>(`
-        SELECT last_active_at AS lastActiveAt FROM sessions WHERE id = :sessionId AND expires_at > :now
+    // Holds the exact moment between saves. It is in memory, and shared by everything on this connection.
+    db.exec(`
+        CREATE TEMP TABLE IF NOT EXISTS unsaved_activity (
+            session_id TEXT PRIMARY KEY,
+            active_at INTEGER NOT NULL
+        ) STRICT, WITHOUT ROWID
     `);
-    const markActive = db.prepare('UPDATE sessions SET last_active_at = :now WHERE id = :sessionId');
+    const selectActivity = db.prepare<{sessionId: string; now: number}, ActivityRow>(`
+        SELECT last_active_at AS savedAt, max(last_active_at, coalesce(active_at, 0)) AS activeAt
+        FROM sessions LEFT JOIN unsaved_activity ON session_id = id
+        WHERE id = :sessionId AND expires_at > :now
+    `);
+    const noteInMemory = db.prepare(`
+        INSERT OR REPLACE INTO unsaved_activity (session_id, active_at) VALUES (:sessionId, :now)
+    `);
+    const noteOnDisk = db.prepare('UPDATE sessions SET last_active_at = :now WHERE id = :sessionId');
+    const saveUnsaved = db.prepare(`
+        UPDATE sessions SET last_active_at = active_at
+        FROM unsaved_activity
+        WHERE session_id = id AND active_at > last_active_at
+    `);
+    const clearUnsaved = db.prepare('DELETE FROM unsaved_activity');
 
     return {
-        admit(sessionId, {isActivity}) {
+        visit(sessionId, {isActivity}) {
             const now = clock();
-            const session = selectSession.get({sessionId, now});
+            const session = selectActivity.get({sessionId, now});
             if (!session) {
-                throw new Refusal('signedOut');
+                return 'ended';
             }
-            const quietFor = now - session.lastActiveAt;
-            if (quietFor > IDLE_LIMIT) {
-                throw new Refusal('sessionIdle');
+            if (now - session.activeAt > IDLE_LIMIT) {
+                return 'idle';
             }
-            if (isActivity && quietFor >= WRITE_INTERVAL) {
-                markActive.run({sessionId, now});
+            if (isActivity) {
+                const note = now - session.savedAt < SAVE_INTERVAL ? noteInMemory : noteOnDisk;
+                note.run({sessionId, now});
             }
+            return 'active';
+        },
+        saveAll() {
+            saveUnsaved.run();
+            clearUnsaved.run();
         },
     };
 }

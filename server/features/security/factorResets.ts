@@ -1,0 +1,37 @@
+import type {Context} from '../../context';
+import {ENROLMENT_LIFETIME, randomSecret, secretCipher} from '../secondFactor/totp';
+
+/** New secrets that wait for their first code. Each is known only to the session that asked for it. */
+interface FactorResets {
+    start(sessionId: string): string;
+    secretOf(sessionId: string): string | undefined;
+    remove(sessionId: string): void;
+}
+
+export function factorResets(context: Context): FactorResets {
+    const {db, clock} = context;
+    const cipher = secretCipher(context);
+    const saveReset = db.prepare(`
+        INSERT OR REPLACE INTO factor_resets (session_id, encrypted_secret, expires_at)
+        VALUES (:sessionId, :encrypted, :expiresAt)
+    `);
+    const selectReset = db.prepare<{sessionId: string; now: number}, {encrypted: string}>(`
+        SELECT encrypted_secret AS encrypted FROM factor_resets WHERE session_id = :sessionId AND expires_at > :now
+    `);
+    const deleteReset = db.prepare('DELETE FROM factor_resets WHERE session_id = :sessionId');
+
+    return {
+        start(sessionId) {
+            const secret = randomSecret();
+            saveReset.run({sessionId, encrypted: cipher.encrypt(secret), expiresAt: clock() + ENROLMENT_LIFETIME});
+            return secret;
+        },
+        secretOf(sessionId) {
+            const reset = selectReset.get({sessionId, now: clock()});
+            return reset && cipher.decrypt(reset.encrypted);
+        },
+        remove(sessionId) {
+            deleteReset.run({sessionId});
+        },
+    };
+}
