@@ -25,6 +25,14 @@ describe('text', () => {
         expect(problemOf(cell.code, text)).toContain('scientific notation');
     });
 
+    test('a phone in scientific notation is not kept as text', () => {
+        expect(problemOf(cell.text(), '5,543E+12')).toContain('scientific notation');
+    });
+
+    test('tabs and no-break spaces become plain spaces', () => {
+        expect(cell.text().parse('Ana\u00a0Maria\tLima')).toBe('Ana Maria Lima');
+    });
+
     test('a code keeps its leading zeros', () => {
         expect(cell.code.parse('00120')).toBe('00120');
     });
@@ -84,7 +92,7 @@ describe('numbers', () => {
 });
 
 describe('registrations', () => {
-    test.each(['1001', '001001', '1.001', '100-1'])('%s names the member 1001', text => {
+    test.each(['1001', '001001', '1.001', '100-1', '1001.0', '1.001,00'])('%s names the member 1001', text => {
         const cooperative = newCooperative();
         const member = addMember(cooperative, {registration: '1001'});
 
@@ -95,7 +103,7 @@ describe('registrations', () => {
         expect(problemOf(cell.memberId, '77')).toBe('"77" is not the registration of a known member.');
     });
 
-    test.each(['1001.0', '12.00', '1001.000', '-1001', '12345678901', 'Total'])('%s is not a registration', text => {
+    test.each(['1001.5', '12.34', '1001.000', '-1001', '12345678901', 'Total'])('%s is not a registration', text => {
         expect(problemOf(cell.registration, text)).toContain('is not a registration');
     });
 });

@@ -11,6 +11,7 @@ const MAX_TEXT_LENGTH = 200;
 const MAX_CODE_LENGTH = 40;
 const MAX_REAIS = 10_000_000_000;
 const QUOTED_LENGTH = 40;
+const TAB_OR_NO_BREAK_SPACE = /[\t\u00a0]/g;
 
 // A spreadsheet set to Portuguese rewrites true and false as verdadeiro and falso.
 const YES = ['yes', 'y', 'true', '1', 'sim', 's', 'verdadeiro'];
@@ -24,7 +25,7 @@ type Range = Partial<Pick<NumberRules, 'max' | 'signed'>>;
 /** What the row schema of a kind of file is built from. Every value can be bound to SQL as it is. */
 export interface Cells {
     text(maxLength?: number): Cell<string>;
-    /** Text that identifies something, which a spreadsheet may have ruined by taking it for a number. */
+    /** Short text that identifies something, such as a reference. */
     code: Cell<string>;
     choice<const Value extends string>(values: readonly Value[], aliases?: Record<string, NoInfer<Value>>): Cell<Value>;
     measure: Cell<Measure>;
@@ -64,7 +65,7 @@ export function cellSchemas({db, settings}: Context, mark?: DecimalMark): Cells 
 
     return {
         text: (maxLength = MAX_TEXT_LENGTH) => cellOf(text => readText(text, maxLength)),
-        code: cellOf(readCode),
+        code: cellOf(text => readText(text, MAX_CODE_LENGTH)),
         choice,
         measure: choice(MEASURES, {sc: 'bag', saca: 'bag'}),
         yesNo: cellOf(readYesNo),
@@ -96,6 +97,7 @@ function cellOf<Value>(read: (text: string) => Value): Cell<Value> {
             return z.NEVER;
         }
         try {
+            refuseScientificNotation(text);
             return read(text);
         } catch (error) {
             if (!(error instanceof CellProblem)) {
@@ -106,6 +108,13 @@ function cellOf<Value>(read: (text: string) => Value): Cell<Value> {
             return z.NEVER;
         }
     });
+}
+
+/** A spreadsheet saves any long number that way, be it a tax number, a phone or an amount. */
+function refuseScientificNotation(text: string): void {
+    if (/^-?\d([.,]\d+)?E\+\d+$/i.test(text)) {
+        throw new CellProblem('is in scientific notation, which loses digits. Export the column as text');
+    }
 }
 
 function choice<const Value extends string>(
@@ -137,21 +146,15 @@ function readText(text: string, maxLength: number): string {
     if (text.length > maxLength) {
         throw new CellProblem(`is longer than ${maxLength} characters`);
     }
-    return text.normalize();
-}
-
-function readCode(text: string): string {
-    if (/^\d([.,]\d+)?E\+\d+$/i.test(text)) {
-        throw new CellProblem('is in scientific notation, which loses digits. Export the column as text');
-    }
-    return readText(text, MAX_CODE_LENGTH);
+    return text.normalize().replace(TAB_OR_NO_BREAK_SPACE, ' ');
 }
 
 function readRegistration(text: string): string {
-    // Dropping the punctuation of `1001.0` or `-1001` would name a member that the file did not mean.
-    const isSignedOrDecimal = /^-|\.\d\d?$|\d{4}\./.test(text);
-    if (!isValidIdentifier('registration', readCode(text)) || isSignedOrDecimal) {
+    // A numeric column may come as `1001.0`. Dropping that point like other punctuation would name member 10010.
+    const typed = text.replace(/[.,]00?$/, '');
+    const isNegativeOrFraction = /^-|\.\d\d?$|\d{4}\./.test(typed);
+    if (isNegativeOrFraction || !isValidIdentifier('registration', typed)) {
         throw new CellProblem('is not a registration of 1 to 10 digits');
     }
-    return normalizeIdentifier('registration', text);
+    return normalizeIdentifier('registration', typed);
 }

@@ -17,7 +17,7 @@ export function fileText(request: Request): string {
     const decoder = strictDecoder(charset);
     if (bytes.includes(0) && !decoder.encoding.startsWith('utf-16')) {
         throw unreadableFile(
-            'The file is in UTF-16, or is not text. Save it as CSV in UTF-8, or add charset=utf-16 to Content-Type.',
+            'The file is in UTF-16, or holds a NUL byte. Save it as CSV in UTF-8, or add charset=utf-16 to Content-Type.',
         );
     }
     try {

@@ -48,12 +48,8 @@ export function importRoute<Row, Query extends ImportQuery>(context: Context, ki
             return readRows(fileText(request), kind.row(cellSchemas(context, query.decimal)), kind.key);
         },
         handle({query}, rows) {
-            // A dry run writes like the real thing and is then undone, so the two cannot answer differently.
-            context.db.exec('SAVEPOINT before_file');
-            const changed = writeRows(kind, rows, query);
-            if (query.dryRun) {
-                context.db.exec('ROLLBACK TO before_file');
-            }
+            const write = (): number => writeRows(kind, rows, query);
+            const changed = query.dryRun ? runAndUndo(context, write) : write();
             return {rows: rows.length, changed};
         },
     });
@@ -65,6 +61,14 @@ function refuseMisspeltDryRun(request: Request): void {
     if (misspelt) {
         throw new Refusal('invalid', {fields: {[misspelt]: 'invalid'}, message: 'The parameter is spelt dryRun.'});
     }
+}
+
+/** A dry run writes like the real thing, so the two cannot answer differently. */
+function runAndUndo<Result>({db}: Context, write: () => Result): Result {
+    db.exec('SAVEPOINT dry_run');
+    const result = write();
+    db.exec('ROLLBACK TO dry_run');
+    return result;
 }
 
 function writeRows<Row, Query>(kind: ImportKind<Row, Query>, rows: Array<NumberedRow<Row>>, query: Query): number {

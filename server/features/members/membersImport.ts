@@ -7,6 +7,8 @@ import type {Cells} from '../imports/cells';
 import {importQuerySchema, importRoute} from '../imports/importRoute';
 import {RowProblem} from '../imports/problems';
 import type {RowSchema} from '../imports/readRows';
+import {pickupCancelling} from '../seedPickups/cancelling';
+import {accountClosing} from '../signIn/accountClosing';
 import {type MemberDetails, memberImportQueries} from './importQueries';
 
 const TAX_ID_LENGTHS = {individual: 11, company: 14};
@@ -42,6 +44,8 @@ function fullTaxId({taxIdType, taxId}: MemberRow): string {
 
 export function membersImport(context: Context): Route[] {
     const queries = memberImportQueries(context);
+    const accounts = accountClosing(context);
+    const pickups = pickupCancelling(context);
 
     /** Lets one file move a tax number from one member to another, whichever of the two rows comes first. */
     function releaseOldTaxIds(rows: MemberRow[]): void {
@@ -62,6 +66,13 @@ export function membersImport(context: Context): Route[] {
         if (!stored) {
             queries.insertMember.run({...member, id: randomUUID(), now: context.clock()});
             return true;
+        }
+        if (stored.active && !member.active) {
+            accounts.endAccess(stored.id);
+            pickups.cancelAllOf(stored.id);
+        }
+        if (stored.taxId !== member.taxId) {
+            accounts.forgetCredentials(stored.id);
         }
         return queries.updateMember.run(member).changes > 0;
     }

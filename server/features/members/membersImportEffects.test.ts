@@ -1,0 +1,85 @@
+import {activate, addAccount, issueActivationCode, logIn, signIn} from '../../../test/server/accounts';
+import {newCooperative} from '../../../test/server/cooperative';
+import {importMember} from '../../../test/server/imports';
+import {bookedIn, memberWithSeed} from '../../../test/server/seeds';
+
+const ANOTHER_TAX_ID = '52998224725';
+
+async function signedInMember() {
+    const cooperative = newCooperative();
+    const account = addAccount(cooperative);
+    return {cooperative, account, session: await signIn(cooperative, account)};
+}
+
+test('a change of name leaves the member signed in', async () => {
+    const {cooperative, account, session} = await signedInMember();
+
+    await importMember(cooperative, account, {name: 'Helena Lima'}).expect(200);
+
+    expect((await session.get('/balances')).status).toBe(200);
+});
+
+describe('deactivating a member', () => {
+    test('stops their access token at once', async () => {
+        const {cooperative, account, session} = await signedInMember();
+
+        await importMember(cooperative, account, {active: 'no'});
+
+        expect((await session.get('/balances')).status).toBe(401);
+    });
+
+    test('cancels their open pickups and frees the places', async () => {
+        const cooperative = newCooperative();
+        const member = memberWithSeed(cooperative);
+        const {code} = await member.addPickup();
+
+        await importMember(cooperative, member, {active: 'no'});
+
+        expect((await cooperative.counter.get(`/admin/seed-pickups/${code}`)).body.status).toBe('cancelled');
+        expect(bookedIn(cooperative, member.slot)).toBe(0);
+    });
+
+    test('keeps their password and second factor for when they are active again', async () => {
+        const {cooperative, account} = await signedInMember();
+        await importMember(cooperative, account, {active: 'no'}).expect(200);
+
+        await importMember(cooperative, account, {active: 'yes'});
+
+        expect((await logIn(cooperative, account)).body.enrolled).toBe(true);
+    });
+
+    test('in a dry run signs nobody out', async () => {
+        const {cooperative, account, session} = await signedInMember();
+
+        await importMember(cooperative, account, {active: 'no'}).query({dryRun: true}).expect(200);
+
+        expect((await session.get('/balances')).status).toBe(200);
+    });
+});
+
+describe('a registration that arrives with another tax number', () => {
+    test('loses its sessions', async () => {
+        const {cooperative, account, session} = await signedInMember();
+
+        await importMember(cooperative, account, {tax_id: ANOTHER_TAX_ID});
+
+        expect((await session.get('/balances')).status).toBe(401);
+    });
+
+    test('loses its password', async () => {
+        const {cooperative, account} = await signedInMember();
+
+        await importMember(cooperative, account, {tax_id: ANOTHER_TAX_ID});
+
+        expect((await logIn(cooperative, account)).body.error).toBe('wrongCredentials');
+    });
+
+    test('loses its second factor', async () => {
+        const {cooperative, account} = await signedInMember();
+
+        await importMember(cooperative, account, {tax_id: ANOTHER_TAX_ID});
+        await activate(cooperative, account, await issueActivationCode(cooperative, account));
+
+        expect((await logIn(cooperative, account)).body.enrolled).toBe(false);
+    });
+});
