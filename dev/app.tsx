@@ -1,3 +1,4 @@
+import './standIns/appearance';
 import {startApp} from '../src/startApp';
 import {mount} from './mount';
 import {AlertToast} from './standIns/alerts';

@@ -1,6 +1,9 @@
 import {once} from 'node:events';
 import {createServer, type Server} from 'node:http';
 import {join} from 'node:path';
+import type {Express} from 'express';
+import {type SampleCooperative, sampleCooperative} from './sample/sampleCooperative';
+import {loginSheet} from './server/loginSheet';
 import {previewServer} from './server/previewServer';
 
 const host = process.env.HOST || '127.0.0.1';
@@ -20,18 +23,33 @@ async function listen(server: Server): Promise<void> {
     }
 }
 
-async function main(): Promise<void> {
-    const preview = await previewServer();
-    const server = createServer(preview.app);
-    await listen(server);
+async function newCooperative(): Promise<SampleCooperative> {
+    const cooperative = await sampleCooperative(Date.now, 'en');
+    console.log(loginSheet(cooperative.activationCode));
+    return cooperative;
+}
 
+async function previewWithPages(server: Server): Promise<Express> {
     const vite = await import('vite');
     const pages = await vite.createServer({
         configFile: join(__dirname, 'vite.config.mts'),
+        clearScreen: false,
+        // Hot reloading shares this port, so that several previews can run at once.
         server: {middlewareMode: true, ws: {server}},
     });
-    preview.app.use(pages.middlewares);
-    console.log(`Tulha is at http://${host}:${port}/app.html`);
+    const {app} = await previewServer(newCooperative);
+    return app.use(pages.middlewares);
+}
+
+async function main(): Promise<void> {
+    // The port is taken first, so that a busy one is the only thing reported. Early requests wait for the rest.
+    const server = createServer();
+    await listen(server);
+    const starting = previewWithPages(server);
+    server.on('request', (request, response) => starting.then(app => app(request, response)));
+    await starting;
+
+    console.log(`\nPreview: http://${host}:${port}\nAPI:     http://${host}:${port}/api\n\nCtrl-C stops everything.`);
 }
 
 main();

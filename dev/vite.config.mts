@@ -16,7 +16,7 @@ export default defineConfig({
     resolve: {alias: {'react-native': 'react-native-web'}, extensions},
     optimizeDeps: {rolldownOptions: {resolve: {extensions}}},
     server: {
-        warmup: {clientFiles: ['./app.tsx']},
+        warmup: {clientFiles: ['./app.tsx', './panel/main.tsx']},
         // The project's root may hold a real database, and HOST can open this server to the network.
         fs: {allow: ['assets', 'dev', 'domain', 'node_modules', 'src', 'package.json'].map(inProject)},
     },

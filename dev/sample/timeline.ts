@@ -7,6 +7,8 @@ export const SATURDAY = 6;
 /** Plays the cooperative's past in order of time, whichever subject each event comes from. */
 export interface Timeline {
     now: DateTime;
+    /** A year ago, for what has always been there. */
+    beginning: DateTime;
     /** The date that many days from today. `day(-3)` is three days ago. */
     day(offset: number): string;
     /** The same, counting only Mondays to Fridays. */
@@ -33,6 +35,7 @@ export function newTimeline(realClock: Clock): Timeline & Player {
 
     return {
         now,
+        beginning: now.minus({years: 1}),
         day: offset => toDate(now.plus({days: offset})),
         workday(offset) {
             let day = now;

@@ -1,10 +1,29 @@
 import express, {type Express} from 'express';
-import {sampleCooperative} from '../sample/sampleCooperative';
+import {type FaultSwitches, faultSwitches} from '../../test/fakeServer/faults';
+import type {SampleCooperative} from '../sample/sampleCooperative';
+import {panelRoutes} from './panelRoutes';
 
-export async function previewServer(): Promise<{app: Express}> {
-    const cooperative = await sampleCooperative(Date.now);
-    const app = express();
-    app.use('/api', cooperative.server);
-    app.get('/dev/cooperative-id', (_request, response) => response.send(cooperative.id));
-    return {app};
+export interface PreviewServer {
+    /** Has the real server under /api and the panel's controls under /dev. The caller adds the pages. */
+    app: Express;
+    cooperative: SampleCooperative;
+    faults: FaultSwitches;
+    startOver(): Promise<void>;
+}
+
+export async function previewServer(newCooperative: () => Promise<SampleCooperative>): Promise<PreviewServer> {
+    const preview: PreviewServer = {
+        app: express(),
+        cooperative: await newCooperative(),
+        faults: faultSwitches(),
+        async startOver() {
+            preview.cooperative = await newCooperative();
+        },
+    };
+
+    preview.app.use('/api', preview.faults.middleware, (request, response) => {
+        preview.cooperative.server(request, response);
+    });
+    preview.app.use('/dev', panelRoutes(preview));
+    return preview;
 }

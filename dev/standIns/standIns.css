@@ -1,5 +1,4 @@
 :root {
-    color-scheme: light dark;
     background: var(--background);
     user-select: none;
 }

@@ -3,7 +3,7 @@ import type {ImageResource, Options, OptionsBottomTab} from 'react-native-naviga
 import type {Layer} from './layers';
 import {cssColor, merged} from './options';
 
-const IMAGES = import.meta.glob<string>('../../../assets/**/*.png', {eager: true, import: 'default'});
+const IMAGES = import.meta.glob<string>('../../../assets/tabs/*.png', {eager: true, import: 'default'});
 
 /** Metro picks an image's density for the phone, whereas Vite imports the 1x file. */
 function sharpestUrl(icon: ImageResource | undefined): string {
