@@ -1,0 +1,10 @@
+<!-- The launcher tints this when themed icons are on. -->
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+    android:width="108dp"
+    android:height="108dp"
+    android:viewportWidth="144"
+    android:viewportHeight="144">
+    <group android:translateX="24" android:translateY="24">
+        <path android:fillColor="#FFFFFF" android:pathData="@string/logo_silhouette" />
+    </group>
+</vector>
