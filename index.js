@@ -1,9 +1,8 @@
-/**
- * @format
- */
+import {Navigation} from 'react-native-navigation';
+import {createPhoneServices} from './src/services/phone/phoneServices';
+import {startApp} from './src/startApp';
 
-import {AppRegistry} from 'react-native';
-import App from './App';
-import {name as appName} from './app.json';
+const app = startApp(createPhoneServices());
 
-AppRegistry.registerComponent(appName, () => App);
+// Android fires this again whenever it rebuilds the activity around JavaScript that is still running.
+Navigation.events().registerAppLaunchedListener(() => app.launch());
