@@ -3,6 +3,7 @@ import {MINUTE, toInstant} from '../../domain/dates';
 import {toThousandths} from '../../domain/quantities';
 import {slotQueries} from '../../server/features/slots/queries';
 import {unitQueries} from '../../server/features/units/queries';
+import {newCooperative} from './cooperative';
 import {importFile} from './imports';
 import {addMember} from './members';
 
@@ -90,6 +91,13 @@ export function memberWithSeed(
         pickup: ({id}) => read(`/seed-pickups/${id}`),
         notifications: async () => (await read('/notifications')).items,
     };
+}
+
+/** A new cooperative in which a `memberWithSeed` has booked a pickup, by default of all 40 bags. */
+export async function withPickup(booking = {}) {
+    const cooperative = newCooperative();
+    const member = memberWithSeed(cooperative);
+    return {cooperative, member, pickup: await member.addPickup(booking)};
 }
 
 /** How many of a slot's places are taken. */

@@ -9,7 +9,7 @@ import {notifier} from '../notifications/notifier';
 import {requireOpen, requireValidItems} from '../seedPickups/guards';
 import {handedOutNotice} from '../seedPickups/notices';
 import {pickupQueries} from '../seedPickups/queries';
-import type {FullItem, FullPickup} from '../seedPickups/schemas';
+import type {StaffItem, StaffPickup} from '../seedPickups/schemas';
 
 const loadedItemSchema = z.object({productCode: productCodeSchema, quantity: z.number().min(0).max(MAX_QUANTITY)});
 
@@ -18,7 +18,7 @@ export const loadSchema = z.strictObject({items: z.array(loadedItemSchema).max(M
 type Load = z.infer<typeof loadSchema>;
 
 /** Records what really left, in one transaction. A load without items is the pickup as booked. */
-type HandOut = (code: string, load: Load) => FullPickup;
+type HandOut = (code: string, load: Load) => StaffPickup;
 
 export function handingOut(context: Context): HandOut {
     const {db} = context;
@@ -31,10 +31,11 @@ export function handingOut(context: Context): HandOut {
         UPDATE seed_pickup_items SET handed_out = :quantity WHERE pickup_id = :id AND product_code = :productCode
     `);
     const addToWithdrawn = db.prepare(`
-        UPDATE balances SET withdrawn = withdrawn + :quantity WHERE member_id = :memberId AND product_code = :productCode
+        UPDATE balances SET withdrawn = withdrawn + :quantity
+        WHERE member_id = :memberId AND product_code = :productCode
     `);
 
-    function handOut(code: string, load: Load): FullPickup {
+    function handOut(code: string, load: Load): StaffPickup {
         const pickup = pickups.byCode(code);
         requireOpen(pickup);
         const items = load.items ?? pickup.items;
@@ -58,7 +59,7 @@ export function handingOut(context: Context): HandOut {
     return db.transaction(handOut).immediate;
 }
 
-function handOutProblem(quantity: number, booked: FullItem): string | null {
+function handOutProblem(quantity: number, booked: StaffItem): string | null {
     if (quantity > booked.quantity) {
         return 'exceedsBooked';
     }

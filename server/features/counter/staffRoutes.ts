@@ -8,7 +8,7 @@ import {type Route, staffRoute} from '../../http/route';
 import {pickupCancelling} from '../seedPickups/cancelling';
 import {asOnThePass} from '../seedPickups/codes';
 import {pickupQueries} from '../seedPickups/queries';
-import {fullPickupSchema, reasonSchema} from '../seedPickups/schemas';
+import {staffPickupSchema, reasonSchema} from '../seedPickups/schemas';
 import {periodOfDates} from '../slots/schedule';
 import {unitQueries} from '../units/queries';
 import {handingOut, loadSchema} from './handingOut';
@@ -28,7 +28,7 @@ export function counterStaffRoutes(context: Context): Route[] {
             summary: "A unit's pickups of one day, in slot order",
             openToCounter: true,
             query: z.object({unitCode: unitCodeSchema, date: dateSchema}),
-            reply: listOf(fullPickupSchema),
+            reply: listOf(staffPickupSchema),
             handle({query: {unitCode, date}}) {
                 const day = periodOfDates({from: date, to: date}, found(units.timeZoneOf(unitCode)));
                 return {items: pickups.within({unitCode, ...day})};
@@ -40,7 +40,7 @@ export function counterStaffRoutes(context: Context): Route[] {
             summary: 'Find a pickup by the code on its pass',
             openToCounter: true,
             params: codeParamsSchema,
-            reply: fullPickupSchema,
+            reply: staffPickupSchema,
             handle: ({params}) => pickups.byCode(params.code),
         }),
         staffRoute({
@@ -50,7 +50,7 @@ export function counterStaffRoutes(context: Context): Route[] {
             openToCounter: true,
             params: codeParamsSchema,
             body: loadSchema,
-            reply: fullPickupSchema,
+            reply: staffPickupSchema,
             handle: ({params, body}) => handOut(params.code, body),
         }),
         staffRoute({
@@ -60,7 +60,7 @@ export function counterStaffRoutes(context: Context): Route[] {
             openToCounter: true,
             params: codeParamsSchema,
             body: z.object({reason: reasonSchema}),
-            reply: fullPickupSchema,
+            reply: staffPickupSchema,
             handle: ({params, body}) => cancelling.cancelByCode(params.code, body.reason),
         }),
     ];

@@ -10,8 +10,9 @@ interface Marks {
 
 /**
  * The ERP splits hand-outs at a moment: it has recorded those up to it, and none after. That holds only if no new
- * hand-out is dated at or before a moment that the ERP already has, which the clock alone cannot promise: two requests
- * can share a millisecond, and a clock can be set back. So each such moment is sealed, and hand-outs are dated after it.
+ * hand-out is dated at or before a moment that the ERP already has. The clock alone cannot promise it, since two
+ * requests can share a millisecond and a clock can be set back. So each such moment is sealed, and new hand-outs are
+ * dated after it.
  */
 interface HandOutTimeline {
     momentOfNewHandOut(): number;

@@ -9,7 +9,7 @@ import type {UnitPeriod} from '../slots/queries';
 import {requireInTimeToChange, requireOpen} from './guards';
 import {cancelledNotice, INACTIVE_MEMBER_REASON, missedNotice} from './notices';
 import {type OwnPickup, pickupQueries} from './queries';
-import type {FullPickup} from './schemas';
+import type {StaffPickup} from './schemas';
 
 /** How long after its slot a late truck can still collect a pickup. */
 const GRACE_PERIOD = DAY;
@@ -17,7 +17,7 @@ const GRACE_PERIOD = DAY;
 /** Each is one transaction. A pickup that is already cancelled stays as it is, so its place is freed once. */
 interface PickupCancelling {
     cancelOwn(pickup: OwnPickup): Pickup;
-    cancelByCode(code: string, reason: string): FullPickup;
+    cancelByCode(code: string, reason: string): StaffPickup;
     /** Returns how many were open. */
     cancelAllWithin(period: UnitPeriod, reason: string): number;
     /** For a member whom the cooperative has deactivated. */
@@ -43,7 +43,7 @@ export function pickupCancelling(context: Context): PickupCancelling {
         places.free(pickup.slot.id);
     }
 
-    function cancelAsStaff(pickup: FullPickup, reason: string): void {
+    function cancelAsStaff(pickup: StaffPickup, reason: string): void {
         cancel(pickup, 'staff', reason);
         notify(pickup.member.id, cancelledNotice(pickup, reason));
     }
@@ -59,7 +59,7 @@ export function pickupCancelling(context: Context): PickupCancelling {
         return pickups.own(own);
     }
 
-    function cancelByCode(code: string, reason: string): FullPickup {
+    function cancelByCode(code: string, reason: string): StaffPickup {
         const pickup = pickups.byCode(code);
         if (pickup.status === 'cancelled') {
             return pickup;

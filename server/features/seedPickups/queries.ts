@@ -1,10 +1,11 @@
 import type {Page} from '../../../domain/lists';
+import {type Pickup, pickupSchema} from '../../../domain/seedPickups';
 import type {Context} from '../../context';
 import {found} from '../../http/errors';
 import {PAGE_LIMIT, toPage} from '../../http/paging';
 import type {UnitPeriod} from '../slots/queries';
 import {type ItemRow, type PickupRow, SELECT_PICKUPS, toPickup} from './rows';
-import {type Cursor, cursorText, type FullPickup, type PickupFilter} from './schemas';
+import {type Cursor, cursorText, type StaffPickup, type PickupFilter} from './schemas';
 
 /** Names a pickup as its member does. With anyone else's `memberId` there is no such pickup. */
 export interface OwnPickup {
@@ -18,12 +19,12 @@ interface MemberFilter {
 }
 
 interface PickupQueries {
-    own(pickup: OwnPickup): FullPickup;
-    byCode(code: string): FullPickup;
-    pageOf(memberId: string, filter: PickupFilter): Page<FullPickup>;
-    openOf(memberId: string): FullPickup[];
-    openThatEndedBy(moment: number): FullPickup[];
-    within(period: UnitPeriod): FullPickup[];
+    own(pickup: OwnPickup): Pickup;
+    pageOf(memberId: string, filter: PickupFilter): Page<Pickup>;
+    byCode(code: string): StaffPickup;
+    openOf(memberId: string): StaffPickup[];
+    openThatEndedBy(moment: number): StaffPickup[];
+    within(period: UnitPeriod): StaffPickup[];
     codesOverBalance(): string[];
 }
 
@@ -71,23 +72,28 @@ export function pickupQueries({db}: Context): PickupQueries {
         SELECT DISTINCT code FROM seed_pickup_item_figures WHERE status = 'booked' AND over_balance
     `);
 
-    function withItems(row: PickupRow): FullPickup {
+    function forStaff(row: PickupRow): StaffPickup {
         return toPickup(row, selectItems.all({id: row.id}));
     }
 
+    /** Parsing leaves out the fields that are for staff. */
+    function forMember(row: PickupRow): Pickup {
+        return pickupSchema.parse(forStaff(row));
+    }
+
     return {
-        own: pickup => withItems(found(selectOwn.get(pickup))),
-        byCode: code => withItems(found(selectByCode.get({code}))),
+        own: pickup => forMember(found(selectOwn.get(pickup))),
         pageOf(memberId, {productCode, cursor}) {
             const filter = {memberId, productCode: productCode ?? null};
             // A member's open pickups are too few to fill a page, so a cursor always points among the past ones.
             const open = cursor ? [] : selectOpen.all(filter);
             const past = selectPast.all({...filter, ...(cursor ?? BEFORE_ALL_PAGES)});
-            return toPage([...open, ...past], cursorText, withItems);
+            return toPage([...open, ...past], cursorText, forMember);
         },
-        openOf: memberId => selectOpen.all({memberId, productCode: null}).map(withItems),
-        openThatEndedBy: moment => selectOpenThatEnded.all({moment}).map(withItems),
-        within: period => selectWithin.all(period).map(withItems),
+        byCode: code => forStaff(found(selectByCode.get({code}))),
+        openOf: memberId => selectOpen.all({memberId, productCode: null}).map(forStaff),
+        openThatEndedBy: moment => selectOpenThatEnded.all({moment}).map(forStaff),
+        within: period => selectWithin.all(period).map(forStaff),
         codesOverBalance: () => selectOverBalance.all().map(row => row.code),
     };
 }

@@ -1,7 +1,7 @@
 import {toInstant} from '../../../domain/dates';
 import {fromThousandths, type Measure} from '../../../domain/quantities';
 import type {Pickup} from '../../../domain/seedPickups';
-import type {Cursor, FullItem, FullPickup} from './schemas';
+import type {Cursor, StaffItem, StaffPickup} from './schemas';
 
 export const SELECT_PICKUPS = `
     SELECT
@@ -54,7 +54,7 @@ export interface ItemRow {
     overBalance: number;
 }
 
-export function toPickup(row: PickupRow, items: ItemRow[]): FullPickup {
+export function toPickup(row: PickupRow, items: ItemRow[]): StaffPickup {
     const {unitCode, start, end, capacity, booked, address, latitude, longitude} = row;
     return {
         id: row.id,
@@ -75,7 +75,7 @@ export function toPickup(row: PickupRow, items: ItemRow[]): FullPickup {
     };
 }
 
-function toItem(row: ItemRow): FullItem {
+function toItem(row: ItemRow): StaffItem {
     return {
         productCode: row.productCode,
         product: row.product,

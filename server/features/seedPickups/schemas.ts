@@ -5,18 +5,18 @@ import {pickupItemSchema, pickupSchema} from '../../../domain/seedPickups';
 /** Staff's own words, which the member reads. */
 export const reasonSchema = z.string().trim().min(1).max(500);
 
-const fullItemSchema = pickupItemSchema.extend({
-    /** The most that the counter can hand out: less than `quantity` when less remains, and 0 unless the pickup is open. */
+const staffItemSchema = pickupItemSchema.extend({
+    /** The most that can be handed out: `quantity`, or what remains if that is less. 0 unless the pickup is open. */
     available: z.number(),
 });
-export type FullItem = z.infer<typeof fullItemSchema>;
+export type StaffItem = z.infer<typeof staffItemSchema>;
 
 /** A pickup with what the counter needs besides the pass. */
-export const fullPickupSchema = pickupSchema.extend({
+export const staffPickupSchema = pickupSchema.extend({
     member: z.object({id: z.string(), registration: z.string(), name: z.string()}),
-    items: z.array(fullItemSchema),
+    items: z.array(staffItemSchema),
 });
-export type FullPickup = z.infer<typeof fullPickupSchema>;
+export type StaffPickup = z.infer<typeof staffPickupSchema>;
 
 /** The slot's start and the pickup's sequence, as `1799751600000_42`. */
 const cursorSchema = z

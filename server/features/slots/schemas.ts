@@ -12,16 +12,17 @@ interface Range {
     to: string;
 }
 
-function lengthOf({from, to}: Range): number {
-    return Date.parse(to) - Date.parse(from);
-}
-
-function checkRange(range: Range, problems: z.RefinementCtx): void {
-    if (lengthOf(range) < 0) {
-        problems.addIssue({code: 'custom', path: ['to'], message: 'beforeFrom'});
+function checkRange({from, to}: Range, check: z.RefinementCtx): void {
+    // A date that cannot be read has its own code, and measuring from it would add a misleading one.
+    if (check.issues.length > 0) {
+        return;
     }
-    if (lengthOf(range) > MAX_RANGE) {
-        problems.addIssue({code: 'custom', path: ['to'], message: 'rangeTooLong'});
+    const length = Date.parse(to) - Date.parse(from);
+    if (length < 0) {
+        check.addIssue({code: 'custom', path: ['to'], message: 'beforeFrom'});
+    }
+    if (length > MAX_RANGE) {
+        check.addIssue({code: 'custom', path: ['to'], message: 'rangeTooLong'});
     }
 }
 

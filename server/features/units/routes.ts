@@ -13,7 +13,7 @@ export function unitRoutes(context: Context): Route[] {
             path: '/units',
             summary: "The cooperative's sites, by name",
             reply: listOf(unitSchema),
-            handle: () => ({items: units.all()}),
+            handle: () => ({items: units.all().map(unit => unitSchema.parse(unit))}),
         }),
     ];
 }

@@ -1,24 +1,16 @@
 import {HOUR, toInstant} from '../../../domain/dates';
-import {newCooperative} from '../../../test/server/cooperative';
-import {handOut, importBalance, memberWithSeed} from '../../../test/server/seeds';
+import {handOut, importBalance, withPickup} from '../../../test/server/seeds';
 import {lapseMissedPickups} from '../seedPickups/lapseMissedPickups';
-
-async function fortyBagsBooked() {
-    const cooperative = newCooperative();
-    const member = memberWithSeed(cooperative);
-    const pickup = await member.addPickup({quantity: 40});
-    return {cooperative, member, pickup};
-}
 
 describe('with 100 bags contracted, 60 withdrawn and 40 booked', () => {
     test('40 remain and none are free', async () => {
-        const {member} = await fortyBagsBooked();
+        const {member} = await withPickup({quantity: 40});
 
         expect(await member.balance()).toMatchObject({remaining: 40, booked: 40, freeToBook: 0});
     });
 
     test('one more bag is refused', async () => {
-        const {member} = await fortyBagsBooked();
+        const {member} = await withPickup({quantity: 40});
 
         const reply = await member.book({quantity: 1});
 
@@ -26,7 +18,7 @@ describe('with 100 bags contracted, 60 withdrawn and 40 booked', () => {
     });
 
     test('handing out 40 leaves none', async () => {
-        const {cooperative, member, pickup} = await fortyBagsBooked();
+        const {cooperative, member, pickup} = await withPickup({quantity: 40});
 
         await handOut(cooperative, pickup, 40);
 
@@ -34,7 +26,7 @@ describe('with 100 bags contracted, 60 withdrawn and 40 booked', () => {
     });
 
     test('a file from before the hand-out does not give the bags back', async () => {
-        const {cooperative, member, pickup} = await fortyBagsBooked();
+        const {cooperative, member, pickup} = await withPickup({quantity: 40});
         await handOut(cooperative, pickup, 40);
         const asOf = toInstant(cooperative.clock() - HOUR);
 
@@ -44,7 +36,7 @@ describe('with 100 bags contracted, 60 withdrawn and 40 booked', () => {
     });
 
     test('a file from after the hand-out does not count it twice', async () => {
-        const {cooperative, member, pickup} = await fortyBagsBooked();
+        const {cooperative, member, pickup} = await withPickup({quantity: 40});
         await handOut(cooperative, pickup, 40);
         cooperative.advance(HOUR);
 
@@ -54,7 +46,7 @@ describe('with 100 bags contracted, 60 withdrawn and 40 booked', () => {
     });
 
     test('handing out 32 frees the other 8', async () => {
-        const {cooperative, member, pickup} = await fortyBagsBooked();
+        const {cooperative, member, pickup} = await withPickup({quantity: 40});
 
         await handOut(cooperative, pickup, 32);
 
@@ -62,7 +54,7 @@ describe('with 100 bags contracted, 60 withdrawn and 40 booked', () => {
     });
 
     test('all 40 are free again when nobody comes', async () => {
-        const {cooperative, member} = await fortyBagsBooked();
+        const {cooperative, member} = await withPickup({quantity: 40});
         cooperative.setTime('2027-01-14T00:00:00-03:00');
 
         lapseMissedPickups(cooperative);
@@ -73,7 +65,7 @@ describe('with 100 bags contracted, 60 withdrawn and 40 booked', () => {
 
 describe('when a file then cuts the contract to 80', () => {
     async function contractCut() {
-        const booked = await fortyBagsBooked();
+        const booked = await withPickup({quantity: 40});
         await importBalance(booked.cooperative, booked.member, {contracted: 80}).expect(200);
         return booked;
     }

@@ -1,0 +1,139 @@
+import {DAY} from '../../../domain/dates';
+import {bookedIn, handOut, memberWithSeed, withPickup} from '../../../test/server/seeds';
+import {pickupCancelling} from './cancelling';
+import {lapseMissedPickups} from './lapseMissedPickups';
+
+const cancel = (member, pickup) => member.post(`/seed-pickups/${pickup.id}/cancel`);
+
+describe('cancelling by the member', () => {
+    test('records who cancelled and why', async () => {
+        const {member, pickup} = await withPickup();
+
+        const reply = await cancel(member, pickup);
+
+        expect(reply.body).toMatchObject({status: 'cancelled', cancelledBy: 'member', cancelReason: 'memberRequest'});
+    });
+
+    test('frees the bags', async () => {
+        const {member, pickup} = await withPickup();
+
+        await cancel(member, pickup);
+
+        expect(await member.balance()).toMatchObject({booked: 0, freeToBook: 40});
+    });
+
+    test('twice frees one place', async () => {
+        const {cooperative, member, pickup} = await withPickup();
+        await memberWithSeed(cooperative, {slot: pickup.slot}).addPickup();
+
+        const replies = await Promise.all([cancel(member, pickup), cancel(member, pickup)]);
+
+        expect(replies.map(reply => reply.status)).toEqual([200, 200]);
+        expect(bookedIn(cooperative, pickup.slot)).toBe(1);
+    });
+
+    test('is allowed at the deadline', async () => {
+        const {cooperative, member, pickup} = await withPickup();
+        cooperative.setTime(pickup.cancelDeadline);
+
+        expect((await cancel(member, pickup)).status).toBe(200);
+    });
+
+    test('is refused after the deadline', async () => {
+        const {cooperative, member, pickup} = await withPickup();
+        cooperative.setTime(pickup.cancelDeadline);
+        cooperative.advance(1);
+
+        const reply = await cancel(member, pickup);
+
+        expect([reply.status, reply.body.error]).toEqual([409, 'pastDeadline']);
+    });
+
+    test('in time can be sent again after the deadline', async () => {
+        const {cooperative, member, pickup} = await withPickup();
+        await cancel(member, pickup);
+        cooperative.setTime(pickup.slot.start);
+
+        expect((await cancel(member, pickup)).status).toBe(200);
+    });
+
+    test('is refused once the seed has left', async () => {
+        const {cooperative, member, pickup} = await withPickup();
+        await handOut(cooperative, pickup);
+
+        expect((await cancel(member, pickup)).body.error).toBe('wrongStatus');
+    });
+});
+
+describe('24 hours after its slot ended', () => {
+    function lapseAfter(cooperative, pickup, wait) {
+        cooperative.setTime(pickup.slot.end);
+        cooperative.advance(wait);
+        lapseMissedPickups(cooperative);
+    }
+
+    test('an open pickup is cancelled as missed, and its place is freed', async () => {
+        const {cooperative, member, pickup} = await withPickup();
+
+        lapseAfter(cooperative, pickup, DAY);
+
+        expect(await member.pickup(pickup)).toMatchObject({
+            status: 'cancelled',
+            cancelledBy: 'clock',
+            cancelReason: 'missed',
+            slot: {booked: 0},
+        });
+    });
+
+    test('is the earliest that it lapses', async () => {
+        const {cooperative, member, pickup} = await withPickup();
+
+        lapseAfter(cooperative, pickup, DAY - 1);
+
+        expect((await member.pickup(pickup)).status).toBe('booked');
+    });
+
+    test('the member is told once, however often the check runs', async () => {
+        const {cooperative, member, pickup} = await withPickup();
+
+        lapseAfter(cooperative, pickup, DAY);
+        lapseAfter(cooperative, pickup, 2 * DAY);
+
+        expect(await member.notifications()).toMatchObject([
+            {title: 'Pickup missed', link: `seed-pickups/${pickup.id}`},
+        ]);
+    });
+
+    test('a collected pickup stays done', async () => {
+        const {cooperative, member, pickup} = await withPickup();
+        await handOut(cooperative, pickup);
+
+        lapseAfter(cooperative, pickup, DAY);
+
+        expect((await member.pickup(pickup)).status).toBe('done');
+    });
+});
+
+describe("cancelling all of a deactivated member's pickups", () => {
+    test('gives the reason, and has no deadline', async () => {
+        const {cooperative, member, pickup} = await withPickup();
+        cooperative.setTime(pickup.slot.start);
+
+        pickupCancelling(cooperative).cancelAllOf(member.id);
+
+        expect(await member.pickup(pickup)).toMatchObject({
+            cancelledBy: 'staff',
+            cancelReason: 'Your membership was deactivated.',
+        });
+    });
+
+    test("leaves collected pickups and other members' alone", async () => {
+        const {cooperative, member, pickup} = await withPickup();
+        await handOut(cooperative, pickup);
+        await memberWithSeed(cooperative, {slot: pickup.slot}).addPickup();
+
+        pickupCancelling(cooperative).cancelAllOf(member.id);
+
+        expect(bookedIn(cooperative, pickup.slot)).toBe(2);
+    });
+});
