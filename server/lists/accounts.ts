@@ -4,7 +4,7 @@ import {factorRoutes} from '../features/security/factorRoutes';
 import {passwordRoutes} from '../features/security/passwordRoutes';
 import {sessionRoutes} from '../features/sessions/routes';
 import {signInRoutes} from '../features/signIn/routes';
-import {activationCodeStaffRoutes} from '../features/signIn/staffRoutes';
+import {signInStaffRoutes} from '../features/signIn/staffRoutes';
 import {auditStaffRoutes} from '../features/staff/staffRoutes';
 import {supportChannelRoutes} from '../features/supportChannels/routes';
 import {supportChannelStaffRoutes} from '../features/supportChannels/staffRoutes';
@@ -12,7 +12,7 @@ import type {Route} from '../http/route';
 
 export const accountsFeatures: Array<(context: Context) => Route[]> = [
     signInRoutes,
-    activationCodeStaffRoutes,
+    signInStaffRoutes,
     sessionRoutes,
     passwordRoutes,
     factorRoutes,

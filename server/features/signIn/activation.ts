@@ -44,7 +44,7 @@ export function activation(context: Context): (request: Activation) => Promise<v
     return async ({activationCode, password, ...identity}) => {
         const account = accounts.find(identity);
         // The code comes first, since a verdict on the password would confirm a guess at the tax number.
-        if (!account || !codes.find(account.id, activationCode)) {
+        if (!account?.active || !codes.find(account.id, activationCode)) {
             throw new Refusal('wrongCredentials');
         }
         const weakness = passwordWeakness(password, account.taxId);

@@ -15,6 +15,8 @@ interface Account {
 interface AccountQueries {
     get(memberId: string): Account;
     find(identity: Identity): Account | undefined;
+    /** The members with a session, a sign-in under way or a trusted device. */
+    signedInIds(): string[];
     setLanguage(memberId: string, language: Language): void;
 }
 
@@ -26,6 +28,11 @@ export function accountQueries({db}: Context): AccountQueries {
     const selectByRegistration = db.prepare<{identifier: string}, Account>(`
         ${SELECT_ACCOUNT} WHERE registration = :identifier
     `);
+    const selectSignedIn = db.prepare<[], {memberId: string}>(`
+        SELECT member_id AS memberId FROM sessions
+        UNION SELECT member_id FROM challenges
+        UNION SELECT member_id FROM trusted_devices
+    `);
     const updateLanguage = db.prepare('UPDATE members SET language = :language WHERE id = :memberId');
 
     return {
@@ -34,6 +41,7 @@ export function accountQueries({db}: Context): AccountQueries {
             const select = identifierType === 'registration' ? selectByRegistration : selectByTaxId;
             return select.get({identifier: normalizeIdentifier(identifierType, identifier)});
         },
+        signedInIds: () => selectSignedIn.all().map(row => row.memberId),
         setLanguage(memberId, language) {
             updateLanguage.run({memberId, language});
         },
