@@ -6,14 +6,19 @@ const MIGRATIONS_FOLDER = join(__dirname, 'migrations');
 
 /** Opens the file, or creates it, and brings it up to date. */
 export function openDatabase(path: string): Database {
-    const db = new Sqlite(path);
-    db.pragma('journal_mode = WAL');
-    // With less than FULL, a power cut can undo a booking that the member saw confirmed.
-    db.pragma('synchronous = FULL');
-    db.pragma('foreign_keys = ON');
-    db.pragma('temp_store = MEMORY');
-    migrate(db);
-    return db;
+    try {
+        const db = new Sqlite(path);
+        db.pragma('journal_mode = WAL');
+        // With less than FULL, a power cut can undo a booking that the member saw confirmed.
+        db.pragma('synchronous = FULL');
+        db.pragma('foreign_keys = ON');
+        db.pragma('temp_store = MEMORY');
+        // One transaction, so that an upgrade that fails leaves a database that the previous release can open.
+        db.transaction(migrate).immediate(db);
+        return db;
+    } catch (cause) {
+        throw new Error(`Cannot open DATABASE_PATH (${path})`, {cause});
+    }
 }
 
 function migrate(db: Database): void {
@@ -30,9 +35,7 @@ function migrate(db: Database): void {
     }
 
     for (const {file, version} of migrations.filter(migration => migration.version > storedVersion)) {
-        db.transaction(() => {
-            db.exec(readFileSync(join(MIGRATIONS_FOLDER, file), 'utf8'));
-            db.pragma(`user_version = ${version}`);
-        })();
+        db.exec(readFileSync(join(MIGRATIONS_FOLDER, file), 'utf8'));
+        db.pragma(`user_version = ${version}`);
     }
 }
