@@ -20,5 +20,9 @@ export default defineConfig({
         // The project's root may hold a real database, and HOST can open this server to the network.
         fs: {allow: ['assets', 'dev', 'domain', 'node_modules', 'src', 'package.json'].map(inProject)},
     },
-    build: {minify: false, reportCompressedSize: false, rolldownOptions: {input: inProject('dev/app.html')}},
+    build: {
+        minify: false,
+        reportCompressedSize: false,
+        rolldownOptions: {input: ['dev/app.html', 'dev/index.html'].map(inProject)},
+    },
 });

@@ -16,7 +16,7 @@ interface Trip {
 
 /** Helena's history: three hand-outs, the last of them short, and a trip that rain called off. */
 export function pastPickups(cooperative: Cooperative, {at, workday}: Timeline): void {
-    const {office, counter} = cooperative;
+    const {office, counter, member} = cooperative;
     const unitPath = `/admin/units/${SERRA_ALTA.code}`;
 
     function bookAhead({start, ...item}: Trip, onBooked?: (pickup: Pickup) => void): void {
@@ -44,4 +44,6 @@ export function pastPickups(cooperative: Cooperative, {at, workday}: Timeline): 
     rainedOff({start: on(workday(-13), '09:00'), productCode: BLACK_BEAN.code, quantity: 10});
     collected({start: on(workday(-12), '13:30'), productCode: BLACK_BEAN.code, quantity: 10});
     collected({start: on(workday(-2), '08:00'), productCode: CORN_AURORA.code, quantity: 40}, {handedOut: 35});
+
+    at(on(workday(-11), '19:00'), () => member(HELENA).post('/notifications/read-all'));
 }
