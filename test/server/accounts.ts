@@ -4,6 +4,7 @@ import {SECOND} from '../../domain/dates';
 import {secondFactors} from '../../server/features/secondFactor/secondFactors';
 import {passwords} from '../../server/features/signIn/passwords';
 import {clientOf} from './client';
+import {newCooperative} from './cooperative';
 import {addMember} from './members';
 
 export const PASSWORD = 'soja no campo verde';
@@ -26,6 +27,18 @@ export function addAccount(cooperative, details = {}) {
     const secret = Secret.fromUTF8(`secret of member ${member.registration}`).base32;
     secondFactors(cooperative).save(member.id, secret);
     return {...member, secret};
+}
+
+/** A new cooperative with one account. */
+export function newAccount(options = {}) {
+    const cooperative = newCooperative(options);
+    return {cooperative, account: addAccount(cooperative)};
+}
+
+/** A new cooperative with one account that has just signed in. */
+export async function newSession(answerOptions = {}) {
+    const {cooperative, account} = newAccount();
+    return {cooperative, account, session: await signIn(cooperative, account, answerOptions)};
 }
 
 /** What the authenticator shows now. It works once: advance the clock by `CODE_STEP` for another. */
@@ -73,6 +86,10 @@ export async function issueActivationCode(cooperative, {registration}, options =
 export function activate(cooperative, {registration}, activationCode, password = PASSWORD) {
     const activation = {identifierType: 'registration', identifier: registration, activationCode, password};
     return cooperative.anonymous.post('/auth/activate', activation);
+}
+
+export function noticesOf(cooperative, member) {
+    return cooperative.db.prepare('SELECT title, link FROM notifications WHERE member_id = ?').all(member.id);
 }
 
 /** Sends a request several times at once, and gives the replies. */

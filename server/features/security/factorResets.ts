@@ -7,7 +7,6 @@ interface FactorResets {
     /** Refuses a session that ended while its password was being checked. */
     start(sessionId: string): string;
     secretOf(sessionId: string): string | undefined;
-    remove(sessionId: string): void;
 }
 
 export function factorResets(context: Context): FactorResets {
@@ -20,7 +19,6 @@ export function factorResets(context: Context): FactorResets {
     const selectReset = db.prepare<{sessionId: string; now: number}, {encrypted: string}>(`
         SELECT encrypted_secret AS encrypted FROM factor_resets WHERE session_id = :sessionId AND expires_at > :now
     `);
-    const deleteReset = db.prepare('DELETE FROM factor_resets WHERE session_id = :sessionId');
 
     return {
         start(sessionId) {
@@ -34,9 +32,6 @@ export function factorResets(context: Context): FactorResets {
         secretOf(sessionId) {
             const reset = selectReset.get({sessionId, now: clock()});
             return reset && cipher.decrypt(reset.encrypted);
-        },
-        remove(sessionId) {
-            deleteReset.run({sessionId});
         },
     };
 }

@@ -27,7 +27,6 @@ export function factorRoutes(context: Context): Route[] {
     const replaceFactor = context.db.transaction((caller: MemberCaller, secret: string, step: number) => {
         factors.save(caller.memberId, secret);
         factors.spend(caller.memberId, step);
-        resets.remove(caller.sessionId);
         closing.signOutElsewhere(caller);
         notify(caller.memberId, FACTOR_CHANGED);
     });
@@ -58,7 +57,11 @@ export function factorRoutes(context: Context): Route[] {
                 if (!secret) {
                     throw new Refusal('wrongStatus', {message: 'No new authenticator is waiting. Start again.'});
                 }
-                replaceFactor({memberId, sessionId}, secret, matchCode(memberId, secret, body.code));
+                const step = matchCode(memberId, secret, body.code);
+                // A retry after a lost reply succeeds too, or the member would think that the old factor still works.
+                if (factors.secretOf(memberId) !== secret) {
+                    replaceFactor({memberId, sessionId}, secret, step);
+                }
             },
         }),
     ];

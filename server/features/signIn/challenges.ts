@@ -41,9 +41,9 @@ export function challenges(context: Context): Challenges {
         VALUES (:idHash, :memberId, :sessionId, :expiresAt)
     `);
     const selectChallenge = db.prepare<{idHash: string; now: number}, ChallengeRow>(`
-        SELECT member_id AS memberId, session_id AS sessionId, encrypted_secret AS encryptedSecret
-        FROM challenges
-        WHERE id_hash = :idHash AND expires_at > :now
+        SELECT challenges.member_id AS memberId, session_id AS sessionId, encrypted_secret AS encryptedSecret
+        FROM challenges LEFT JOIN sessions ON sessions.id = session_id
+        WHERE id_hash = :idHash AND challenges.expires_at > :now AND (session_id IS NULL OR sessions.expires_at > :now)
     `);
     const updateSecret = db.prepare('UPDATE challenges SET encrypted_secret = :encrypted WHERE id_hash = :idHash');
     const deleteChallenge = db.prepare('DELETE FROM challenges WHERE id_hash = :idHash');
