@@ -1,4 +1,5 @@
-import {HOUR} from '../../../domain/dates';
+import {HOUR, MINUTE} from '../../../domain/dates';
+import {addAccount, refresh, signIn} from '../../../test/server/accounts';
 import {newCooperative} from '../../../test/server/cooperative';
 import {addMember} from '../../../test/server/members';
 import {notifier} from './notifier';
@@ -91,4 +92,15 @@ test("another member's notification cannot be read", async () => {
     const reply = await addMember(cooperative).post(`/notifications/${id}/read`);
 
     expect(reply.status).toBe(404);
+});
+
+test('polling does not keep a session from going idle', async () => {
+    const cooperative = newCooperative();
+    const session = await signIn(cooperative, addAccount(cooperative));
+    cooperative.advance(9 * MINUTE);
+
+    await session.get('/notifications').expect(200);
+
+    cooperative.advance(7 * MINUTE);
+    expect((await refresh(cooperative, session)).body).toHaveProperty('challengeId');
 });
