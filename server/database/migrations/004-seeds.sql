@@ -3,7 +3,9 @@ CREATE TABLE balances (
     product_code TEXT NOT NULL,
     product TEXT NOT NULL,
     is_seed INTEGER NOT NULL CHECK (is_seed IN (0, 1)),
-    unit TEXT NOT NULL CHECK (unit IN ('bag', 'bigBag', 'piece', 'kg', 't', 'l')),
+    -- Not IN: SQLite builds a table for such a list at every write, which doubles the time that a large file takes.
+    unit TEXT NOT NULL
+        CHECK (unit = 'bag' OR unit = 'bigBag' OR unit = 'piece' OR unit = 'kg' OR unit = 't' OR unit = 'l'),
     contracted INTEGER NOT NULL CHECK (contracted >= 0),
     -- The ERP's figure plus the hand-outs that it has not recorded yet. It may exceed what was contracted.
     withdrawn INTEGER NOT NULL CHECK (withdrawn >= 0),
@@ -56,7 +58,7 @@ CREATE TABLE seed_pickups (
     CHECK ((status = 'cancelled') = (cancelled_by IS NOT NULL AND cancel_reason IS NOT NULL))
 ) STRICT;
 
-CREATE INDEX seed_pickups_by_member ON seed_pickups (member_id, status);
+CREATE INDEX seed_pickups_by_member ON seed_pickups (member_id, status, id);
 CREATE INDEX seed_pickups_by_slot ON seed_pickups (slot_id);
 CREATE INDEX seed_pickups_by_hand_out ON seed_pickups (handed_out_at) WHERE handed_out_at IS NOT NULL;
 
@@ -85,6 +87,8 @@ SELECT
     ) AS booked
 FROM balances;
 
+-- In the views below, CROSS JOIN keeps SQLite to the order written. Left alone, it starts from the larger tables.
+
 -- Each item of a pickup beside its balance. Nothing remains of one booked in a unit that the product no longer has.
 CREATE VIEW seed_pickup_item_figures AS
 SELECT
@@ -95,8 +99,9 @@ SELECT
     END AS available,
     pickups.status = 'booked' AND (items.unit <> balance.unit OR balance.booked > balance.remaining) AS over_balance
 FROM seed_pickups AS pickups
-JOIN seed_pickup_items AS items ON items.pickup_id = pickups.id
-JOIN balance_figures AS balance ON balance.member_id = pickups.member_id AND balance.product_code = items.product_code;
+CROSS JOIN seed_pickup_items AS items ON items.pickup_id = pickups.id
+CROSS JOIN balance_figures AS balance
+    ON balance.member_id = pickups.member_id AND balance.product_code = items.product_code;
 
 -- What really left the warehouse, a row for each product of a pickup.
 CREATE VIEW hand_outs AS
@@ -104,7 +109,7 @@ SELECT
     pickups.sequence, pickups.id AS pickup_id, pickups.code, pickups.member_id, pickups.slot_id, pickups.handed_out_at,
     items.position, items.product_code, items.unit, items.handed_out AS quantity
 FROM seed_pickups AS pickups
-JOIN seed_pickup_items AS items ON items.pickup_id = pickups.id
+CROSS JOIN seed_pickup_items AS items ON items.pickup_id = pickups.id
 WHERE items.handed_out > 0;
 
 -- One row: how far the exchange of hand-outs and balances with the ERP has come.

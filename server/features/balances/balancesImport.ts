@@ -56,8 +56,8 @@ export function balancesImport(context: Context): Route[] {
                 alreadyOverBalance = new Set(pickups.codesOverBalance());
             },
             write(row) {
-                const withdrawn = row.withdrawn + unrecordedOf(row, unrecordedByMember.get(row.memberId) ?? []);
-                return upsertIfChanged.run({...row, withdrawn}).changes > 0;
+                const unrecorded = unrecordedByMember.get(row.memberId) ?? [];
+                return upsertIfChanged.run(withHandOuts(row, unrecorded)).changes > 0;
             },
             after() {
                 const newlyOverBalance = pickups.codesOverBalance().filter(code => !alreadyOverBalance.has(code));
@@ -90,14 +90,17 @@ function rowSchema(cell: Cells): RowSchema<FileRow> {
         });
 }
 
-/** How much of the row's product the counter handed out after the file's `asOf`. */
-function unrecordedOf(row: FileRow, totalsOfMember: HandOutTotal[]): number {
+/** Adds to `withdrawn` what the counter handed out after the file's `asOf`. */
+function withHandOuts(row: FileRow, totalsOfMember: HandOutTotal[]): FileRow {
     const total = totalsOfMember.find(({productCode}) => productCode === row.productCode);
-    if (total && total.unit !== row.unit) {
+    if (!total) {
+        return row;
+    }
+    if (total.unit !== row.unit) {
         throw new RowProblem(
             'unit',
             `Some was handed out in ${total.unit} after asOf. Record that hand-out before changing the unit.`,
         );
     }
-    return total?.thousandths ?? 0;
+    return {...row, withdrawn: row.withdrawn + total.thousandths};
 }

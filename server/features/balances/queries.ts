@@ -9,9 +9,16 @@ interface BalanceKey {
     productCode: string;
 }
 
-interface BalanceRow extends Omit<Balance, 'isSeed' | 'freeToBook'> {
-    isSeed: number;
-}
+type BalanceRow = [
+    productCode: string,
+    product: string,
+    isSeed: number,
+    unit: Measure,
+    contracted: number,
+    withdrawn: number,
+    remaining: number,
+    booked: number,
+];
 
 interface WithdrawalRow {
     pickupId: string;
@@ -27,11 +34,14 @@ interface BalanceQueries {
 
 export function balanceQueries({db}: Context): BalanceQueries {
     const selectBalances = db.prepare<{memberId: string}, BalanceRow>(`
-        SELECT product_code AS productCode, product, is_seed AS isSeed, unit, contracted, withdrawn, remaining, booked
+        SELECT product_code, product, is_seed, unit, contracted, withdrawn, remaining, booked
         FROM balance_figures
         WHERE member_id = :memberId
         ORDER BY product_code
     `);
+    // The server's busiest query reads its rows as arrays, which takes about a third less time than objects.
+    selectBalances.raw();
+
     const selectWithdrawn = db.prepare<BalanceKey, {withdrawn: number; unit: Measure}>(`
         SELECT withdrawn, unit FROM balances WHERE member_id = :memberId AND product_code = :productCode
     `);
@@ -60,16 +70,25 @@ export function balanceQueries({db}: Context): BalanceQueries {
     };
 }
 
-function toBalance(row: BalanceRow): Balance {
+function toBalance([
+    productCode,
+    product,
+    isSeed,
+    unit,
+    contracted,
+    withdrawn,
+    remaining,
+    booked,
+]: BalanceRow): Balance {
     return {
-        productCode: row.productCode,
-        product: row.product,
-        isSeed: row.isSeed === 1,
-        unit: row.unit,
-        contracted: fromThousandths(row.contracted),
-        withdrawn: fromThousandths(row.withdrawn),
-        remaining: fromThousandths(row.remaining),
-        booked: fromThousandths(row.booked),
-        freeToBook: fromThousandths(Math.max(row.remaining - row.booked, 0)),
+        productCode,
+        product,
+        isSeed: isSeed === 1,
+        unit,
+        contracted: fromThousandths(contracted),
+        withdrawn: fromThousandths(withdrawn),
+        remaining: fromThousandths(remaining),
+        booked: fromThousandths(booked),
+        freeToBook: fromThousandths(Math.max(remaining - booked, 0)),
     };
 }
