@@ -31,3 +31,13 @@ export function atItsOffset(instant: string): DateTime {
 export function addDays(date: string, days: number): string {
     return toDate(DateTime.fromISO(date, {zone: 'utc'}).plus({days}));
 }
+
+const NOON = 12;
+const DUSK = 18;
+
+export function partOfDay({hour}: DateTime): 'morning' | 'afternoon' | 'evening' {
+    if (hour < NOON) {
+        return 'morning';
+    }
+    return hour < DUSK ? 'afternoon' : 'evening';
+}

@@ -7,8 +7,18 @@ export const errorReplySchema = z.object({
     error: z.string(),
     message: z.string(),
     fields: z.record(z.string(), z.string()).optional(),
+    retryAfterSeconds: z.number().optional(),
 });
 export type ErrorReply = z.infer<typeof errorReplySchema>;
+
+/** Anything but the server's own error body means that the server was not reached. */
+export function failureOf(error: unknown): ErrorReply {
+    return errorReplySchema.safeParse(error).data ?? {error: 'unreachable', message: 'The server did not answer.'};
+}
+
+export function isWorthRetrying(error: unknown): boolean {
+    return failureOf(error).error === 'unreachable';
+}
 
 /** Schemas carry codes in place of messages. This names the problems for which a schema has no code of its own. */
 export function defaultFieldCode(issue: z.core.$ZodRawIssue): string {

@@ -4,6 +4,7 @@ import type {Measure} from './quantities';
 
 /** How figures and dates read, in the app and in what the server writes. Examples are in English. */
 export interface Formats {
+    decimalMark: string;
     /** `17,280` or `16.5`: up to three decimals. */
     number(value: number): string;
     /** `5.4210`: exactly that many decimals. */
@@ -70,6 +71,7 @@ function formatsFor(language: Language): Formats {
     }
 
     const formats: Formats = {
+        decimalMark: language === 'pt' ? ',' : '.',
         number: value => upToThreeDecimals.format(value),
         fixed: (value, decimals) =>
             value.toLocaleString(locale, {minimumFractionDigits: decimals, maximumFractionDigits: decimals}),

@@ -51,3 +51,7 @@ export function maskIdentifier(type: IdentifierType, typed: string): string {
     }
     return masked;
 }
+
+export function isFullyTyped(type: IdentifierType, masked: string): boolean {
+    return masked.length === MASKS[type].length;
+}

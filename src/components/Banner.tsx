@@ -1,0 +1,72 @@
+import {useTheme} from '@rneui/themed';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {layout} from '../styles/layout';
+import {SIZES, type Tone} from '../styles/theme';
+import {Icon, type IconName} from './Icon';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+import {useAnnouncement} from '../hooks/useAnnouncement';
+
+export interface Action {
+    label: string;
+    onPress(): void;
+}
+
+interface BannerProps {
+    tone: Tone;
+    icon?: IconName;
+    /** Opens the text in bold. */
+    lead?: string;
+    text: string;
+    action?: Action;
+}
+
+const ICONS: Record<Tone, IconName> = {
+    primary: 'check-circle-outline',
+    warning: 'alert-outline',
+    error: 'alert-circle-outline',
+    info: 'information-outline',
+    neutral: 'information-outline',
+};
+
+export function Banner({tone, icon = ICONS[tone], lead, text, action}: BannerProps): ReactElement {
+    const {colors} = useTheme().theme;
+    useAnnouncement(tone === 'error' ? text : undefined);
+
+    return (
+        <View style={[styles.banner, {backgroundColor: colors[`${tone}Tint`]}]}>
+            <Icon name={icon} color={tone} size={20} />
+            <View style={[layout.fill, layout.spread]}>
+                <Text variant="caption" color={tone} role={tone === 'error' ? 'alert' : undefined} style={styles.text}>
+                    {lead && (
+                        <Text variant="label" color={tone}>
+                            {lead} ·{' '}
+                        </Text>
+                    )}
+                    {text}
+                </Text>
+                {action && (
+                    <Touchable onPress={() => action.onPress()} style={styles.action}>
+                        <Text variant="label" color={tone} style={styles.actionLabel}>
+                            {action.label}
+                        </Text>
+                    </Touchable>
+                )}
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    banner: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 10,
+        borderRadius: SIZES.fieldRadius,
+        paddingHorizontal: 14,
+    },
+    text: {flexGrow: 1, flexShrink: 1, flexBasis: 160, paddingVertical: 11},
+    action: {minHeight: SIZES.touchTarget, minWidth: SIZES.touchTarget, justifyContent: 'center'},
+    actionLabel: {textDecorationLine: 'underline'},
+});

@@ -1,0 +1,66 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {SIZES} from '../styles/theme';
+import {Caption} from './Caption';
+import {Icon} from './Icon';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+export interface RowProps {
+    leading?: ReactNode;
+    overline?: string;
+    title: string;
+    subtitle?: string;
+    /** Moves under the title when both do not fit side by side. */
+    trailing?: ReactNode;
+    /** Stays at the row's end. A row that can be pressed has a chevron there, unless this is null. */
+    accessory?: ReactNode;
+    onPress?(): void;
+}
+
+export function Row({leading, overline, title, subtitle, trailing, accessory, onPress}: RowProps): ReactElement {
+    const content = (
+        <>
+            {leading}
+            <View style={styles.body}>
+                <View style={styles.words}>
+                    {overline ? <Caption>{overline}</Caption> : null}
+                    <Text variant="strong">{title}</Text>
+                    {subtitle ? <Caption>{subtitle}</Caption> : null}
+                </View>
+                {trailing && <View style={styles.trailing}>{trailing}</View>}
+            </View>
+            {accessory === undefined && onPress ? <Icon name="chevron-right" color="outline" /> : accessory}
+        </>
+    );
+
+    return onPress ? (
+        <Touchable onPress={() => onPress()} style={styles.row}>
+            {content}
+        </Touchable>
+    ) : (
+        <View style={styles.row}>{content}</View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: {
+        minHeight: SIZES.row,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: SIZES.gap,
+        paddingHorizontal: 14,
+        paddingVertical: 11,
+    },
+    body: {
+        flex: 1,
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'flex-end',
+        columnGap: 8,
+        rowGap: 4,
+    },
+    words: {flexGrow: 1, flexShrink: 1, flexBasis: 112},
+    trailing: {maxWidth: '100%', alignItems: 'flex-end', gap: 1},
+});

@@ -1,0 +1,37 @@
+import {makeStyles} from '@rneui/themed';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {SIZES} from '../styles/theme';
+import type {Selection} from './OptionSheet';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+export function Segmented<Value>({label, options, value, onChange}: Selection<Value>): ReactElement {
+    const styles = useStyles();
+    return (
+        <View role="radiogroup" aria-label={label} style={styles.track}>
+            {options.map(option => {
+                const checked = option.value === value;
+                return (
+                    <Touchable
+                        key={option.label}
+                        role="radio"
+                        aria-checked={checked}
+                        hitSlop={3}
+                        onPress={() => onChange(option.value)}
+                        style={[styles.segment, checked && styles.checked]}>
+                        <Text variant="label" color={checked ? 'primary' : 'text'} align="center">
+                            {option.label}
+                        </Text>
+                    </Touchable>
+                );
+            })}
+        </View>
+    );
+}
+
+const useStyles = makeStyles(({colors}) => ({
+    track: {flexDirection: 'row', padding: 3, borderRadius: SIZES.fieldRadius, backgroundColor: colors.neutralTint},
+    segment: {flex: 1, minHeight: 44, justifyContent: 'center', paddingHorizontal: 4, borderRadius: 10},
+    checked: {backgroundColor: colors.surface},
+}));

@@ -1,0 +1,31 @@
+import type * as en from '../en';
+
+export const balance: typeof en.balance = {
+    title: 'Saldo de insumos',
+    hint: 'Contratado, retirado e restante',
+    keywords: 'sementes contrato adubo fertilizante defensivo sacas restante retirado',
+    search: 'Buscar produtos',
+    filters: {all: 'Todos', seeds: 'Sementes', inputs: 'Insumos'},
+    none: {
+        title: 'Nenhum contrato ainda',
+        hint: 'Insumos e sementes aparecem aqui quando a cooperativa registra seu contrato.',
+    },
+    noMatch: {title: 'Nenhum produto encontrado', hint: 'Tente outro nome ou escolha Todos.'},
+    input: 'Insumo',
+    remaining: 'Restante',
+    contracted: 'Contratado',
+    withdrawn: 'Retirado',
+    booked: 'Agendado',
+    freeToBook: 'Livre',
+    isFree: quantity => `${quantity} para agendar`,
+    ofContracted: quantity => `de ${quantity} do contrato`,
+    onlySeeds: 'Só sementes são agendadas pelo aplicativo. Fale com sua unidade para retirar este insumo.',
+    allBooked: 'Todo o saldo desta semente já está agendado.',
+    allWithdrawn: 'Você já retirou todo este contrato.',
+    upcomingPickups: 'Próximas retiradas',
+    withdrawals: 'Retiradas feitas',
+    pickup: code => `Retirada ${code}`,
+    otherWithdrawals: 'Outras retiradas',
+    correction: 'Devoluções e correções',
+    recordedByCooperative: 'Registradas pela cooperativa',
+};

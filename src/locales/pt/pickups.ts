@@ -1,0 +1,58 @@
+import type * as en from '../en';
+
+export const pickups: typeof en.pickups = {
+    title: 'Retirada de sementes',
+    hint: 'Agende e receba o comprovante',
+    keywords: 'agendar agendamento retirar buscar carregar armazém comprovante motorista horário',
+    next: when => `Próxima: ${when}`,
+    upcoming: 'Próximas',
+    past: 'Anteriores',
+    none: {
+        title: 'Nenhuma retirada ainda',
+        hint: 'Agende um horário para retirar sua semente e o comprovante aparece aqui.',
+    },
+    statuses: {booked: 'Agendada', done: 'Concluída', cancelled: 'Cancelada'},
+    overBalance: 'Acima do saldo',
+    seedCount: seeds => `${seeds} sementes`,
+    andMore: (product, others) => `${product} e mais ${others}`,
+    partOf: (part, whole) => `${part} de ${whole}`,
+    collected: quantity => `Retirou ${quantity}`,
+    cancelledByYou: 'Você cancelou',
+    missed: 'Ninguém veio retirar',
+};
+
+export const pass: typeof en.pass = {
+    title: 'Retirada',
+    qrCode: 'QR code desta retirada',
+    showIt: 'Mostre no armazém. Abre mesmo sem sinal.',
+    code: 'Código',
+    collectedBy: 'Quem retira',
+    collectedOn: 'Retirada em',
+    you: 'Você',
+    sendToDriver: 'Enviar ao motorista',
+    tellTheCode: 'Informe o código no balcão do armazém.',
+    directions: 'Como chegar',
+    noMaps: address => `Nenhum aplicativo de mapas abriu. O endereço é ${address}.`,
+    changeTime: 'Alterar horário',
+    changeDriver: 'Trocar motorista',
+    nameDriver: 'Indicar motorista',
+    cancel: 'Cancelar retirada',
+    cancelQuestion: {
+        title: 'Cancelar esta retirada?',
+        message: 'Você libera sua vaga e a semente volta a ficar livre para agendar.',
+        confirmLabel: 'Cancelar retirada',
+        cancelLabel: 'Manter',
+    },
+    keepsPlace: when => `Horário atual: ${when}. A vaga continua sua até a nova ser confirmada.`,
+    chooseNewTime: 'Escolha um novo horário',
+    moveTo: when => `Mudar para ${when}`,
+    tooLate: 'Alterações e cancelamentos terminam 24 horas antes da retirada. Se não puder vir, avise a cooperativa.',
+    overBalance:
+        'Seu contrato mudou e não cobre mais tudo o que foi agendado. O armazém só entrega o saldo restante. Agende de novo com menos ou fale com a cooperativa.',
+    cancelledByStaff: 'Cancelada pela cooperativa',
+    freeAgain: 'A semente está livre para agendar de novo.',
+    shortHandOut: 'Saiu menos do que o agendado. Só o que deixou o armazém conta como retirado.',
+    bookAgain: 'Agendar outra retirada',
+    reminderTitle: 'Retirada de sementes amanhã',
+    reminderBody: (time, unit) => `Às ${time}, em ${unit}. Confira o comprovante antes de sair.`,
+};
