@@ -1,0 +1,20 @@
+import {useMemo} from 'react';
+import type {Page} from '../../domain/lists';
+import type {Query} from '../components/queries/query';
+
+export type Cursor = string | null;
+
+/** The `infiniteQueryOptions` of every list that grows. */
+export const BY_CURSOR = {
+    initialPageParam: null,
+    getNextPageParam: (lastPage: Page<unknown>): Cursor => lastPage.nextCursor,
+    // Otherwise a refresh would fetch every page seen so far, one after the other.
+    refetchCachedPages: false,
+};
+
+/** Joins the pages fetched so far into one list. Totals and the like come from the first page. */
+export function useJoinedPages<Data extends Page<unknown>>(query: Query<{pages: Data[]}>): Query<Data> {
+    const pages = query.currentData?.pages;
+    const currentData = useMemo(() => pages?.[0] && {...pages[0], items: pages.flatMap(page => page.items)}, [pages]);
+    return {...query, currentData};
+}
