@@ -1,0 +1,107 @@
+import {makeStyles} from '@rneui/themed';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import type {Balance} from '../../../../../domain/balances';
+import {isCountedWhole, sumOfQuantities} from '../../../../../domain/quantities';
+import {Input} from '../../../../components/forms/Input';
+import {IconButton} from '../../../../components/IconButton';
+import {Text} from '../../../../components/Text';
+import {Touchable} from '../../../../components/Touchable';
+import {useFormats} from '../../../../hooks/useFormats';
+import {useTexts} from '../../../../hooks/useTexts';
+import {FONTS, SIZES} from '../../../../styles/theme';
+import {readQuantity, tidyQuantity, writeQuantity} from './typedQuantity';
+
+const MAX_TYPED_LENGTH = 14;
+
+interface QuantityStepperProps {
+    seed: Balance;
+    typed: string;
+    isWrong: boolean;
+    onChange(typed: string): void;
+}
+
+export function QuantityStepper({seed, typed, isWrong, onChange}: QuantityStepperProps): ReactElement {
+    const styles = useStyles();
+    const texts = useTexts().booking;
+    const formats = useFormats();
+    const quantity = readQuantity(typed);
+    const isAll = quantity === seed.freeToBook;
+
+    function setWithinBalance(wanted: number): void {
+        onChange(writeQuantity(Math.min(wanted, seed.freeToBook), formats.decimalMark));
+    }
+
+    return (
+        <View style={styles.stepper}>
+            <View style={styles.step}>
+                <IconButton
+                    icon="minus"
+                    color="primary"
+                    label={texts.less(seed.product)}
+                    disabled={quantity <= 1}
+                    onPress={() => setWithinBalance(sumOfQuantities([quantity, -1]))}
+                />
+            </View>
+            <View style={[styles.box, isWrong && styles.wrong]}>
+                <Input
+                    aria-label={texts.quantityOf(seed.product)}
+                    value={typed}
+                    onChangeText={text => onChange(tidyQuantity(text, formats.decimalMark))}
+                    inputMode={isCountedWhole(seed.unit) ? 'numeric' : 'decimal'}
+                    maxLength={MAX_TYPED_LENGTH}
+                    selectTextOnFocus
+                    style={styles.input}
+                />
+                <Text color="muted" style={styles.measure}>
+                    {formats.measure(quantity, seed.unit)}
+                </Text>
+            </View>
+            <View style={styles.step}>
+                <IconButton
+                    icon="plus"
+                    color="primary"
+                    label={texts.more(seed.product)}
+                    disabled={quantity >= seed.freeToBook}
+                    onPress={() => setWithinBalance(sumOfQuantities([quantity, 1]))}
+                />
+            </View>
+            <Touchable
+                aria-label={texts.allOf(seed.product)}
+                onPress={() => setWithinBalance(seed.freeToBook)}
+                style={[styles.all, isAll && styles.allChosen]}>
+                <Text variant="label" color={isAll ? 'onPrimary' : 'text'}>
+                    {texts.all}
+                </Text>
+            </Touchable>
+        </View>
+    );
+}
+
+const useStyles = makeStyles(({colors}) => ({
+    stepper: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
+    step: {justifyContent: 'center', borderRadius: SIZES.fieldRadius, backgroundColor: colors.primaryTint},
+    box: {
+        flexGrow: 1,
+        flexBasis: 130,
+        flexDirection: 'row',
+        alignItems: 'center',
+        borderColor: colors.outline,
+        borderRadius: SIZES.fieldRadius,
+        borderWidth: 1,
+    },
+    wrong: {borderColor: colors.error},
+    input: {paddingLeft: 4, paddingRight: 6, fontFamily: FONTS.bold, fontSize: 22, textAlign: 'right'},
+    measure: {minWidth: '42%', paddingRight: 8},
+    all: {
+        minWidth: SIZES.control,
+        minHeight: SIZES.touchTarget,
+        alignItems: 'center',
+        justifyContent: 'center',
+        paddingHorizontal: 8,
+        borderColor: colors.divider,
+        borderRadius: SIZES.fieldRadius,
+        borderWidth: 1,
+    },
+    allChosen: {backgroundColor: colors.primary, borderColor: colors.primary},
+}));
