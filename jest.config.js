@@ -10,6 +10,9 @@ const PUBLISHED_AS_MODULES = [
     'uqr',
 ];
 
+// Screens show some times in the phone's zone.
+process.env.TZ = 'America/Sao_Paulo';
+
 module.exports = {
     testTimeout: 60_000,
     projects: [
@@ -31,6 +34,10 @@ module.exports = {
             displayName: 'app',
             preset: '@react-native/jest-preset',
             testMatch: ['<rootDir>/{src,test/acceptance}/**/*.test.{ts,tsx}'],
+            // Screens are tested against the real server, whose libraries need their Node builds.
+            testEnvironment: 'node',
+            testEnvironmentOptions: {customExportConditions: ['react-native', 'node']},
+            setupFilesAfterEnv: ['<rootDir>/test/app/setup.ts'],
             transformIgnorePatterns: [`node_modules/(?!${PUBLISHED_AS_MODULES.join('|')})`],
         },
     ],

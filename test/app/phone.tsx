@@ -1,0 +1,99 @@
+import {act, render, waitFor} from '@testing-library/react-native';
+import {ApplicationMock} from 'react-native-navigation/Mock';
+import {startApp} from '../../src/startApp';
+import {startFakeServer} from '../fakeServer/fakeServer';
+import {addAccount, signIn} from '../server/accounts';
+import {newCooperative} from '../server/cooperative';
+import {fakeServices} from './fakeServices';
+
+const phonesInUse = [];
+const openRequests = new Set();
+
+const realFetch = globalThis.fetch;
+globalThis.fetch = async request => {
+    openRequests.add(request);
+    try {
+        return await realFetch(request);
+    } finally {
+        openRequests.delete(request);
+    }
+};
+
+afterEach(async () => {
+    for (const phone of phonesInUse.splice(0)) {
+        await phone.quit();
+        phone.server.close();
+    }
+});
+
+/** Waits until the app has had every answer, and has asked nothing more. */
+export async function settle() {
+    do {
+        await waitFor(() => expect(openRequests.size).toBe(0), {interval: 5});
+        await act(() => new Promise(resolve => setTimeout(resolve, 20)));
+    } while (openRequests.size > 0);
+}
+
+/** A phone with the app newly installed, and a cooperative of its own with one `member` who can sign in. */
+export async function newPhone({languageTag = 'en-US', clockError = 0, member: details = {}} = {}) {
+    const cooperative = newCooperative();
+    const member = addAccount(cooperative, details);
+    const server = await startFakeServer(cooperative);
+    const {services, state} = fakeServices({
+        apiUrl: server.url,
+        clock: () => cooperative.clock() + clockError,
+        languageTag,
+    });
+    let running = null;
+
+    const phone = {
+        cooperative,
+        member,
+        server,
+        services,
+        keychain: state.keychain,
+        storage: state.storage,
+        reminders: state.reminders,
+
+        /** A cold start. With `settled: false` it does not wait for the server's answers. */
+        async launch({settled = true} = {}) {
+            await phone.quit();
+            const app = startApp(services);
+            await app.launch();
+            running = {app, view: render(<ApplicationMock entryPoint={() => {}} />)};
+            if (settled) {
+                await settle();
+            }
+        },
+
+        launchAtSignIn() {
+            state.storage.set('onboardingDone', 'true');
+            return phone.launch();
+        },
+
+        /** A cold start with a session already in the keychain. */
+        async launchSignedIn(account = member) {
+            const {refreshToken} = await signIn(cooperative, account);
+            state.keychain.set('session', JSON.stringify({refreshToken, member: {id: account.id, name: account.name}}));
+            await phone.launchAtSignIn();
+        },
+
+        async quit() {
+            running?.view.unmount();
+            running?.app.stop();
+            running = null;
+        },
+
+        async setOnline(online) {
+            state.online = online;
+            server.setFault(online ? null : {kind: 'unreachable'});
+            await act(async () => state.connectivityListeners.forEach(listener => listener(online)));
+        },
+
+        async tapAlert(link) {
+            await act(async () => state.alertListeners.forEach(listener => listener(link)));
+        },
+    };
+    phonesInUse.push(phone);
+    return phone;
+}
