@@ -9,12 +9,14 @@ import {importsFeatures} from './lists/imports';
 import {marketFeatures} from './lists/market';
 import {moneyFeatures} from './lists/money';
 import {profileFeatures} from './lists/profile';
+import {requestsFeatures} from './lists/requests';
 import {seedsFeatures} from './lists/seeds';
 
 const FEATURES = [
     ...seedsFeatures,
     ...accountsFeatures,
     ...moneyFeatures,
+    ...requestsFeatures,
     ...marketFeatures,
     ...harvestFeatures,
     ...accessFeatures,

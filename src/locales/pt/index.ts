@@ -11,5 +11,6 @@ export * from './money';
 export * from './notifications';
 export * from './pickups';
 export * from './profile';
+export * from './requests';
 export * from './signIn';
 export * from './support';

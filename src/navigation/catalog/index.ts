@@ -2,6 +2,7 @@ import type {IconName} from '../../components/Icon';
 import type {Texts} from '../../locales/texts';
 import type {Tone} from '../../styles/theme';
 import type {ScreenId, ScreenTaking} from '../screens';
+import {requestsFunctions} from './requests';
 import {moneyFunctions} from './money';
 import {marketFunctions} from './market';
 import {harvestFunctions} from './harvest';
@@ -54,6 +55,7 @@ const SEED_FUNCTIONS: AppFunction[] = [
 /** Everything that a member can do, in menu order. The menus, the search and notification links all read it. */
 export const CATALOG: AppFunction[] = [
     ...moneyFunctions,
+    ...requestsFunctions.filter(({section}) => section === 'financial'),
     ...marketFunctions,
     ...SEED_FUNCTIONS,
     ...harvestFunctions,
@@ -64,6 +66,7 @@ export const CATALOG: AppFunction[] = [
         screen: 'MyArea/Notifications',
         wording: texts => texts.notifications,
     },
+    ...requestsFunctions.filter(({section}) => section !== 'financial'),
     ...profileFunctions,
     ...accessFunctions,
     ...cooperativeFunctions,

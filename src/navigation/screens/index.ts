@@ -20,6 +20,7 @@ import {SecondFactorScreen} from '../../screens/SignIn/SecondFactor/SecondFactor
 import {UnlockScreen} from '../../screens/SignIn/SecondFactor/UnlockScreen';
 import {SignInScreen} from '../../screens/SignIn/SignInScreen';
 import type {ScreenDefinition} from '../screenDefinition';
+import {requestsScreens} from './requests';
 import {moneyScreens} from './money';
 import {marketScreens} from './market';
 import {harvestScreens} from './harvest';
@@ -57,6 +58,7 @@ export const SCREENS = {
     'MyArea/Notifications': {component: NotificationsScreen, title: texts => texts.notifications.title},
     'MyArea/Support': {component: SupportScreen, title: texts => texts.support.title},
     ...moneyScreens,
+    ...requestsScreens,
     ...marketScreens,
     ...harvestScreens,
     ...accessScreens,

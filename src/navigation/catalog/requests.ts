@@ -1,0 +1,3 @@
+import type {AppFunction} from '.';
+
+export const requestsFunctions: AppFunction[] = [];
