@@ -37,7 +37,8 @@ function checkBundle(platform: string): string[] {
     const metroOptions = process.argv.slice(2);
 
     run('node', REACT_NATIVE, 'bundle', ...input, ...output, ...metroOptions);
-    run(HERMES, '-O', '-w', '-emit-binary', '-out', bytecode, script);
+    // As in a store build, debug information goes to a source map and stays out of the bytecode.
+    run(HERMES, '-O', '-w', '-output-source-map', '-emit-binary', '-out', bytecode, script);
 
     const bytes = statSync(script).size;
     const {sources}: {sources: string[]} = JSON.parse(readFileSync(sourceMap, 'utf8'));
