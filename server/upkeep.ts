@@ -10,6 +10,7 @@ const EXPIRING_TABLES = [
     'challenges',
     'factor_resets',
     'idempotency_keys',
+    'member_lookups',
     'sessions',
     'spent_codes',
     'trusted_devices',

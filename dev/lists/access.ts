@@ -1,5 +1,6 @@
+import {grants} from '../sample/grants';
 import type {Subject} from '../sample/subjects';
 import type {StaffAction} from '../staffActions/staffTask';
 
-export const accessSubjects: Subject[] = [];
+export const accessSubjects: Subject[] = [grants];
 export const accessActions: StaffAction[] = [];

@@ -3,6 +3,7 @@ import {z} from 'zod';
 import {isValidIdentifier, normalizeIdentifier} from '../../../domain/identifiers';
 import type {Context} from '../../context';
 import type {Route} from '../../http/route';
+import {grantQueries} from '../grants/queries';
 import type {Cells} from '../imports/cells';
 import {importQuerySchema, importRoute} from '../imports/importRoute';
 import {RowProblem} from '../imports/problems';
@@ -46,6 +47,7 @@ export function membersImport(context: Context): Route[] {
     const queries = memberImportQueries(context);
     const accounts = accountClosing(context);
     const pickups = pickupCancelling(context);
+    const grants = grantQueries(context);
 
     /** Lets one file move a tax number from one member to another, whichever of the two rows comes first. */
     function releaseOldTaxIds(rows: MemberRow[]): void {
@@ -70,9 +72,11 @@ export function membersImport(context: Context): Route[] {
         if (stored.active && !member.active) {
             accounts.endAccess(stored.id);
             pickups.cancelAllOf(stored.id);
+            grants.endAllOf(stored.id);
         }
         if (stored.taxId !== member.taxId) {
             accounts.forgetCredentials(stored.id);
+            grants.endAllOf(stored.id);
         }
         return queries.updateMember.run(member).changes > 0;
     }

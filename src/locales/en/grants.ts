@@ -1,0 +1,4 @@
+export const grants = {
+    myAccount: 'My account',
+    registrationOf: (registration: string): string => `Registration ${registration}`,
+};
