@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {isValidIdentifier, normalizeIdentifier} from '../../../domain/identifiers';
 import {MAX_QUANTITY, type Measure, MEASURES} from '../../../domain/quantities';
 import type {Context} from '../../context';
+import {type Cell, cellOf} from './cellOf';
 import {looseName} from './header';
 import {readDate, readInstant, readYear} from './moments';
 import {type DecimalMark, type NumberRules, readScaled} from './numbers';
@@ -10,14 +11,11 @@ import {CellProblem} from './problems';
 const MAX_TEXT_LENGTH = 200;
 const MAX_CODE_LENGTH = 40;
 const MAX_REAIS = 10_000_000_000;
-const QUOTED_LENGTH = 40;
 const TAB_OR_NO_BREAK_SPACE = /[\t\u00a0]/g;
 
 // A spreadsheet set to Portuguese rewrites true and false as verdadeiro and falso.
 const YES = ['yes', 'y', 'true', '1', 'sim', 's', 'verdadeiro'];
 const NO = ['no', 'n', 'false', '0', 'nao', 'falso'];
-
-type Cell<Value> = z.ZodType<Value, string>;
 
 /** `max` is in the file's own unit (reais, tonnes). A number cannot be negative unless it is `signed`. */
 type Range = Partial<Pick<NumberRules, 'max' | 'signed'>>;
@@ -88,33 +86,6 @@ export function cellSchemas({db, settings}: Context, mark?: DecimalMark): Cells 
                 .pipe(cell.nullable())
                 .optional(),
     };
-}
-
-function cellOf<Value>(read: (text: string) => Value): Cell<Value> {
-    return z.string().transform((text, check) => {
-        if (text === '') {
-            check.addIssue('The cell is empty.');
-            return z.NEVER;
-        }
-        try {
-            refuseScientificNotation(text);
-            return read(text);
-        } catch (error) {
-            if (!(error instanceof CellProblem)) {
-                throw error;
-            }
-            const quoted = text.length > QUOTED_LENGTH ? `${text.slice(0, QUOTED_LENGTH)}…` : text;
-            check.addIssue(`"${quoted}" ${error.message}.`);
-            return z.NEVER;
-        }
-    });
-}
-
-/** A spreadsheet saves any long number that way, be it a tax number, a phone or an amount. */
-function refuseScientificNotation(text: string): void {
-    if (/^-?\d([.,]\d+)?E\+\d+$/i.test(text)) {
-        throw new CellProblem('is in scientific notation, which loses digits. Export the column as text');
-    }
 }
 
 function choice<const Value extends string>(

@@ -1,3 +1,4 @@
+import {setImmediate as letOthersThrough} from 'node:timers/promises';
 import Papa from 'papaparse';
 import {unreadableFile} from './problems';
 
@@ -23,27 +24,40 @@ export function firstCells({text, delimiter}: CsvText): string[] {
     return Papa.parse<string[]>(piece, {delimiter, newline: '\n', preview: 1}).data[0] ?? [];
 }
 
-/** The rows that are not empty, a batch at a time. */
-export function* csvBatches({text, firstLine, delimiter}: CsvText): Generator<CsvRow[]> {
+/** Hands over each row that is not empty, and lets other requests through between batches. */
+export async function forEachRow({text, firstLine, delimiter}: CsvText, take: (row: CsvRow) => void): Promise<void> {
     let line = firstLine;
-    let unfinishedRow = '';
+
+    /** Returns how much of the batch it read. The row that reaches its end may go on in the next, and is left. */
+    function readBatch(batch: string, isLast: boolean): number {
+        let lengthRead = 0;
+        Papa.parse<string[]>(batch, {
+            delimiter,
+            newline: '\n',
+            step({data, errors, meta}) {
+                if (meta.cursor === batch.length && !isLast) {
+                    return;
+                }
+                const cells = data.map(cell => cell.trim());
+                if (cells.some(cell => cell !== '')) {
+                    take({line, cells, hasBrokenQuote: errors.length > 0});
+                }
+                line += linesSpanned(data);
+                lengthRead = meta.cursor;
+            },
+        });
+        return lengthRead;
+    }
+
+    let unread = '';
     for (let start = 0; start < text.length; start += BATCH_LENGTH) {
         const end = start + BATCH_LENGTH;
-        const piece = withoutSpacesBeforeQuotes(unfinishedRow + text.slice(start, end), delimiter);
-        const parsed = parseRows(piece, delimiter);
-        const wholeRows = end < text.length ? parsed.slice(0, -1) : parsed;
-        const lastRow = wholeRows.at(-1);
-        if (!lastRow) {
+        const batch = withoutSpacesBeforeQuotes(unread + text.slice(start, end), delimiter);
+        unread = batch.slice(readBatch(batch, end >= text.length));
+        if (unread.length > BATCH_LENGTH) {
             throw unreadableFile('The row is too long, or a quote (") opens a cell and is not closed.', line);
         }
-        unfinishedRow = piece.slice(lastRow.meta.cursor);
-
-        const batch: CsvRow[] = [];
-        for (const {data, errors} of wholeRows) {
-            batch.push({line, cells: data.map(cell => cell.trim()), hasBrokenQuote: errors.length > 0});
-            line += linesSpanned(data);
-        }
-        yield batch.filter(row => row.cells.some(cell => cell !== ''));
+        await letOthersThrough();
     }
 }
 
@@ -51,12 +65,6 @@ export function* csvBatches({text, firstLine, delimiter}: CsvText): Generator<Cs
 function withoutSpacesBeforeQuotes(text: string, delimiter: string): string {
     const quotedCell = new RegExp(`(^|${delimiter}) *((?:"[^"]*")+)`, 'gm');
     return text.replace(quotedCell, '$1$2');
-}
-
-function parseRows(text: string, delimiter: string): Array<Papa.ParseStepResult<string[]>> {
-    const rows: Array<Papa.ParseStepResult<string[]>> = [];
-    Papa.parse<string[]>(text, {delimiter, newline: '\n', step: row => rows.push(row)});
-    return rows;
 }
 
 function linesSpanned(cells: string[]): number {

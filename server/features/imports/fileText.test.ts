@@ -11,6 +11,7 @@ function send(cooperative, body, contentType = 'text/csv') {
 
 test.each([
     ['a byte-order mark', `\ufeff${FILE}`, 'text/csv'],
+    ['a byte-order mark before a later row', FILE.replace('1001', '\ufeff"1001"'), 'text/csv'],
     ['CRLF', FILE.replaceAll('\n', '\r\n'), 'text/csv'],
     ['CR alone', FILE.replaceAll('\n', '\r'), 'text/csv'],
     ['mixed line endings', FILE.replace('\n', '\r\n'), 'text/csv'],

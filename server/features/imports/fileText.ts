@@ -23,7 +23,8 @@ export function fileText(request: Request): string {
     try {
         // Unless it streams, Node 20 reads windows-1252 as Latin-1, which ruins dashes and curly quotes.
         const text = decoder.decode(bytes, {stream: true}) + decoder.decode();
-        return text.replace(/\r\n?/g, '\n').trimEnd();
+        // Files joined end to end have byte-order marks past their start.
+        return text.replaceAll('\ufeff', '').replace(/\r\n?/g, '\n').trimEnd();
     } catch {
         throw unreadableFile(
             `The file is not in ${decoder.encoding}. Send it with Content-Type: text/csv; charset=windows-1252.`,

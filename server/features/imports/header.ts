@@ -1,7 +1,6 @@
 import type {z} from 'zod';
-import type {FileProblem} from '../../http/errors';
 import {type CsvText, firstCells} from './csv';
-import {refusedFile, unreadableFile} from './problems';
+import {problemList, unreadableFile} from './problems';
 
 const DELIMITERS = [';', ',', '\t'];
 const LINES_SEARCHED = 50;
@@ -41,10 +40,7 @@ export function findTable(text: string, shape: Shape): Table {
         throw unreadableFile(`The file has no header. Name its columns: ${fields.map(columnOf).join(', ')}.`);
     }
 
-    const problems = Object.entries(shape).flatMap(([field, schema]) => columnProblems(table, field, schema));
-    if (problems.length > 0) {
-        throw refusedFile(problems);
-    }
+    checkColumns(table, shape);
     return table;
 }
 
@@ -68,12 +64,18 @@ function asTable(start: CsvText, fields: string[]): Table {
     return {...start, positions, width: names.findLastIndex(name => name !== '') + 1};
 }
 
-function columnProblems(table: Table, field: string, schema: z.ZodType): FileProblem[] {
-    const place = {line: table.firstLine, column: columnOf(field)};
-    const count = table.positions.filter(position => position.field === field).length;
-    if (count > 1) {
-        return [{...place, message: 'The header has this column more than once.'}];
+function checkColumns({firstLine: line, positions}: Table, shape: Shape): void {
+    const problems = problemList();
+    for (const [field, schema] of Object.entries(shape)) {
+        const column = columnOf(field);
+        const count = positions.filter(position => position.field === field).length;
+        const mayBeLeftOut = schema.safeParse(undefined).success;
+        if (count === 0 && !mayBeLeftOut) {
+            problems.add({line, column, message: 'This column is missing from the header.'});
+        }
+        if (count > 1) {
+            problems.add({line, column, message: 'The header has this column more than once.'});
+        }
     }
-    const mayBeLeftOut = schema.safeParse(undefined).success;
-    return count === 0 && !mayBeLeftOut ? [{...place, message: 'This column is missing from the header.'}] : [];
+    problems.refuseIfAny();
 }

@@ -1,13 +1,13 @@
 import express, {type Request} from 'express';
 import {z} from 'zod';
 import type {Context} from '../../context';
-import {type FileProblem, Refusal} from '../../http/errors';
+import {Refusal} from '../../http/errors';
 import {type Route, staffRoute} from '../../http/route';
 import {type Cells, cellSchemas} from './cells';
 import {fileText} from './fileText';
 import {looseName} from './header';
 import {DECIMAL_MARKS} from './numbers';
-import {MAX_PROBLEMS, refusedFile, RowProblem} from './problems';
+import {problemList, RowProblem} from './problems';
 import {type NumberedRow, readRows, type RowSchema} from './readRows';
 
 const readBytes = express.raw({limit: '64mb', type: () => true});
@@ -73,7 +73,7 @@ function runAndUndo<Result>({db}: Context, write: () => Result): Result {
 
 function writeRows<Row, Query>(kind: ImportKind<Row, Query>, rows: Array<NumberedRow<Row>>, query: Query): number {
     const changedRows: Row[] = [];
-    const problems: FileProblem[] = [];
+    const problems = problemList();
 
     kind.before?.(
         query,
@@ -88,15 +88,10 @@ function writeRows<Row, Query>(kind: ImportKind<Row, Query>, rows: Array<Numbere
             if (!(error instanceof RowProblem)) {
                 throw error;
             }
-            problems.push({line, column: error.column, message: error.message});
-        }
-        if (problems.length >= MAX_PROBLEMS) {
-            break;
+            problems.add({line, column: error.column, message: error.message});
         }
     }
-    if (problems.length > 0) {
-        throw refusedFile(problems);
-    }
+    problems.refuseIfAny();
     kind.after?.(changedRows, query);
     return changedRows.length;
 }

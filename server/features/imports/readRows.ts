@@ -1,9 +1,8 @@
-import {setImmediate as letOthersThrough} from 'node:timers/promises';
-import type {z} from 'zod';
+import {z} from 'zod';
 import {type FileProblem, Refusal} from '../../http/errors';
-import {csvBatches, type CsvRow} from './csv';
+import {type CsvRow, forEachRow} from './csv';
 import {columnOf, findTable, type Table} from './header';
-import {MAX_PROBLEMS, refusedFile} from './problems';
+import {problemList} from './problems';
 
 const MAX_ROWS = 1_000_000;
 
@@ -24,6 +23,7 @@ export async function readRows<Row>(
     const table = findTable(text, schema.shape);
     refuseTooManyRows(table);
 
+    const compiledSchema = z.compile(schema);
     const rowsByKey = new Map<string, NumberedRow<Row>>();
 
     function take(csvRow: CsvRow): FileProblem[] {
@@ -32,11 +32,11 @@ export async function readRows<Row>(
         if (message) {
             return [{line, column: null, message}];
         }
-        const result = schema.safeParse(cellsByField(csvRow, table));
+        const result = compiledSchema.safeParse(cellsByField(csvRow, table));
         if (!result.success) {
             return result.error.issues.map(issue => problemAt(line, issue.path[0], issue.message));
         }
-        const rowKey = JSON.stringify(key.map(field => result.data[field]));
+        const rowKey = key.map(field => result.data[field]).join('\0');
         const earlier = rowsByKey.get(rowKey);
         if (earlier) {
             const columns = key.map(columnOf).join(' and ');
@@ -46,17 +46,13 @@ export async function readRows<Row>(
         return [];
     }
 
-    const problems: FileProblem[] = [];
-    for (const batch of csvBatches(table)) {
-        problems.push(...batch.filter(csvRow => csvRow.line > table.firstLine).flatMap(take));
-        if (problems.length >= MAX_PROBLEMS) {
-            break;
+    const problems = problemList();
+    await forEachRow(table, csvRow => {
+        if (csvRow.line > table.firstLine) {
+            take(csvRow).forEach(problems.add);
         }
-        await letOthersThrough();
-    }
-    if (problems.length > 0) {
-        throw refusedFile(problems);
-    }
+    });
+    problems.refuseIfAny();
     return [...rowsByKey.values()];
 }
 
