@@ -11,13 +11,16 @@ export const errorReplySchema = z.object({
 });
 export type ErrorReply = z.infer<typeof errorReplySchema>;
 
+/** What the app makes of a network error, a timeout or a 5xx. */
+export const UNREACHABLE: ErrorReply = {error: 'unreachable', message: 'The server did not answer.'};
+
 /** Anything but the server's own error body means that the server was not reached. */
 export function failureOf(error: unknown): ErrorReply {
-    return errorReplySchema.safeParse(error).data ?? {error: 'unreachable', message: 'The server did not answer.'};
+    return errorReplySchema.safeParse(error).data ?? UNREACHABLE;
 }
 
 export function isWorthRetrying(error: unknown): boolean {
-    return failureOf(error).error === 'unreachable';
+    return failureOf(error).error === UNREACHABLE.error;
 }
 
 /** Schemas carry codes in place of messages. This names the problems for which a schema has no code of its own. */

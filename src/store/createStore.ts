@@ -39,12 +39,14 @@ export function createStore(services: Services): AppStore {
 
     function until(test: (state: RootState) => boolean): Promise<void> {
         return new Promise(resolve => {
-            const unsubscribe = store.subscribe(() => {
+            function check(): void {
                 if (test(store.getState())) {
                     unsubscribe();
                     resolve();
                 }
-            });
+            }
+            const unsubscribe = store.subscribe(check);
+            check();
         });
     }
 

@@ -1,6 +1,6 @@
 import {type BaseQueryApi, type FetchArgs, fetchBaseQuery} from '@reduxjs/toolkit/query';
 import {SECOND} from '../../domain/dates';
-import {type ErrorReply, failureOf} from '../../domain/errors';
+import {type ErrorReply, failureOf, UNREACHABLE} from '../../domain/errors';
 import type {AppThunk} from './createStore';
 
 const TIMEOUT = 15 * SECOND;
@@ -26,6 +26,6 @@ export function send(request: FetchArgs, call: BaseQueryApi, accessToken?: strin
             return {data};
         }
         const isRefusal = typeof error.status === 'number' && error.status < FIRST_SERVER_FAULT;
-        return {error: failureOf(isRefusal ? error.data : undefined)};
+        return {error: isRefusal ? failureOf(error.data) : UNREACHABLE};
     };
 }

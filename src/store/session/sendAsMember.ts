@@ -1,5 +1,5 @@
 import type {BaseQueryApi, FetchArgs} from '@reduxjs/toolkit/query';
-import {type ErrorReply, failureOf} from '../../../domain/errors';
+import {type ErrorReply, UNREACHABLE} from '../../../domain/errors';
 import {tokensOrChallengeSchema} from '../../../domain/signIn';
 import type {AppThunk} from '../createStore';
 import {type Outcome, send} from '../send';
@@ -27,7 +27,11 @@ export function sendAsMember(request: FetchArgs, call: BaseQueryApi): AppThunk<O
                 return outcome;
             }
             dispatch(wentIdle());
-            await until(state => !state.session.idle);
+            await until(({session, phone}) => !session.idle || !phone.online);
+            // Nothing is queued: by the time that the signal is back, the member may have given up on this.
+            if (!getState().phone.online) {
+                return {error: UNREACHABLE};
+            }
         }
         return {error: SIGNED_OUT};
     };
@@ -49,7 +53,7 @@ function renewTokens(call: BaseQueryApi): AppThunk<ErrorReply | undefined> {
         const {data, error} = await dispatch(send({url: '/auth/refresh', method: 'POST', body: {refreshToken}}, call));
         const reply = tokensOrChallengeSchema.safeParse(data).data;
         if (!reply) {
-            return failureOf(error);
+            return error ?? UNREACHABLE;
         }
         if ('challengeId' in reply) {
             return IDLE;
