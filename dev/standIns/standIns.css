@@ -190,3 +190,9 @@
     height: 76px;
     background: repeating-linear-gradient(var(--divider) 0 10px, transparent 10px 22px);
 }
+
+/* A phone draws no ring round a focused field. The app's own frame shows the focus. */
+main input,
+main textarea {
+    outline: none;
+}

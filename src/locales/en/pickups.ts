@@ -30,7 +30,6 @@ export const pass = {
     noMaps: (address: string): string => `No map app opened. The address is ${address}.`,
     changeTime: 'Change time',
     changeDriver: 'Change driver',
-    nameDriver: 'Name a driver',
     cancel: 'Cancel pickup',
     cancelQuestion: {
         title: 'Cancel this pickup?',

@@ -35,7 +35,6 @@ export const pass: typeof en.pass = {
     noMaps: address => `Nenhum aplicativo de mapas abriu. O endereço é ${address}.`,
     changeTime: 'Alterar horário',
     changeDriver: 'Trocar motorista',
-    nameDriver: 'Indicar motorista',
     cancel: 'Cancelar retirada',
     cancelQuestion: {
         title: 'Cancelar esta retirada?',

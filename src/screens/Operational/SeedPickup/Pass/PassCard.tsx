@@ -14,13 +14,14 @@ import {layout} from '../../../../styles/layout';
 import {SIZES} from '../../../../styles/theme';
 import {PickupTag} from '../PickupTag';
 import {usePickupWording} from '../usePickupWording';
+import {DriverRow} from './DriverRow';
 
 export function PassCard({pickup}: {pickup: Pickup}): ReactElement {
     const styles = useStyles();
     const {pass: texts, slots} = useTexts();
     const formats = useFormats();
     const wording = usePickupWording();
-    const {code, status, items, driverName, plate, handedOutAt} = pickup;
+    const {code, status, items, handedOutAt} = pickup;
 
     return (
         <RowGroup>
@@ -49,12 +50,7 @@ export function PassCard({pickup}: {pickup: Pickup}): ReactElement {
                     value={status === 'done' ? wording.collected([item]) : wording.total([item])}
                 />
             ))}
-            {status !== 'cancelled' && (
-                <FactRow
-                    label={texts.collectedBy}
-                    value={[driverName ?? texts.you, plate].filter(Boolean).join(' · ')}
-                />
-            )}
+            {status !== 'cancelled' && <DriverRow pickup={pickup} />}
             {handedOutAt && (
                 <FactRow label={texts.collectedOn} value={formats.dateAndTime(DateTime.fromISO(handedOutAt))} />
             )}

@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {View} from 'react-native';
 import {atItsOffset} from '../../../../../domain/dates';
 import {isInTimeToChange, type Pickup} from '../../../../../domain/seedPickups';
 import {Banner} from '../../../../components/Banner';
@@ -14,7 +15,7 @@ import {useNavigation} from '../../../../navigation/useNavigation';
 import {useCancelPickupMutation} from '../../../../store/endpoints/seedPickups';
 import {useSupportAction} from '../../../MyArea/Support/useSupportAction';
 
-/** What can still be changed about an open pickup. */
+/** Moving and cancelling, until their deadline. */
 export function PassChanges({pickup}: {pickup: Pickup}): ReactElement {
     const {pass: texts, slots} = useTexts();
     const formats = useFormats();
@@ -23,7 +24,6 @@ export function PassChanges({pickup}: {pickup: Pickup}): ReactElement {
     const contactSupport = useSupportAction();
     const offline = !useOnline();
     const [cancel, cancelling] = useCancelPickupMutation();
-    const isInTime = isInTimeToChange(atItsOffset(pickup.slot.start), clock());
 
     async function askAndCancel(): Promise<void> {
         if (await dialogs.confirm(texts.cancelQuestion)) {
@@ -31,25 +31,20 @@ export function PassChanges({pickup}: {pickup: Pickup}): ReactElement {
         }
     }
 
+    if (!isInTimeToChange(atItsOffset(pickup.slot.start), clock())) {
+        return <Banner tone="info" text={texts.tooLate} action={contactSupport} />;
+    }
     return (
         <>
             <FailureBanner error={cancelling.error} onRetry={() => cancel(pickup.id)} remedy={contactSupport} />
-            <ButtonRow>
-                {isInTime && (
+            <View>
+                <ButtonRow>
                     <Button
                         kind="plain"
                         label={texts.changeTime}
                         disabled={offline}
                         onPress={() => navigation.openModal('Operational/SeedPickup/ChangeTime', {pickup})}
                     />
-                )}
-                <Button
-                    kind="plain"
-                    label={pickup.driverName ? texts.changeDriver : texts.nameDriver}
-                    disabled={offline}
-                    onPress={() => navigation.openModal('Operational/SeedPickup/ChangeDriver', {pickup})}
-                />
-                {isInTime && (
                     <Button
                         kind="danger"
                         label={texts.cancel}
@@ -57,15 +52,11 @@ export function PassChanges({pickup}: {pickup: Pickup}): ReactElement {
                         busy={cancelling.isLoading}
                         onPress={askAndCancel}
                     />
-                )}
-            </ButtonRow>
-            {isInTime ? (
+                </ButtonRow>
                 <Caption align="center">
                     {slots.deadline(formats.dayAndTime(atItsOffset(pickup.cancelDeadline)))}
                 </Caption>
-            ) : (
-                <Banner tone="info" text={texts.tooLate} action={contactSupport} />
-            )}
+            </View>
         </>
     );
 }

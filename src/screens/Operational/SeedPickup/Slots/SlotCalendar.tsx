@@ -1,8 +1,7 @@
 import {DateTime} from 'luxon';
 import {Fragment, type ReactElement, useState} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {atItsOffset, partOfDay} from '../../../../../domain/dates';
-import {capitalized} from '../../../../../domain/formats';
 import {groupedBy} from '../../../../../domain/lists';
 import {placesLeft, type Slot} from '../../../../../domain/units';
 import {Placeholder} from '../../../../components/Placeholder';
@@ -10,8 +9,8 @@ import {SectionTitle} from '../../../../components/SectionTitle';
 import {Text} from '../../../../components/Text';
 import {useFormats} from '../../../../hooks/useFormats';
 import {useTexts} from '../../../../hooks/useTexts';
-import {SIZES} from '../../../../styles/theme';
 import {useSupportAction} from '../../../MyArea/Support/useSupportAction';
+import {DayStrip} from './DayStrip';
 import {SlotTile} from './SlotTile';
 
 interface SlotCalendarProps {
@@ -56,21 +55,7 @@ export function SlotCalendar({slots, chosenId, onChoose}: SlotCalendarProps): Re
                     </Text>
                 }
             />
-            <ScrollView
-                horizontal
-                showsHorizontalScrollIndicator={false}
-                style={styles.strip}
-                contentContainerStyle={styles.days}>
-                {days.map(({date, room}) => (
-                    <DayTile
-                        key={date}
-                        day={DateTime.fromISO(date)}
-                        room={room}
-                        selected={date === shownDay.date}
-                        onPress={() => showDay(date)}
-                    />
-                ))}
-            </ScrollView>
+            <DayStrip days={days} shownDate={shownDay.date} onShow={showDay} />
             {[...groupedBy(shownDay.times, slot => partOfDay(atItsOffset(slot.start)))].map(([part, times]) => (
                 <Fragment key={part}>
                     <Text variant="strong">{texts.partsOfDay[part]}</Text>
@@ -95,28 +80,13 @@ function dateAtUnit(slot: Slot): string {
     return slot.start.slice(0, 'YYYY-MM-DD'.length);
 }
 
-interface TileProps {
+interface TimeTileProps {
+    slot: Slot;
     selected: boolean;
     onPress(): void;
 }
 
-function DayTile({day, room, ...tile}: TileProps & {day: DateTime; room: number}): ReactElement {
-    const texts = useTexts().slots;
-    const formats = useFormats();
-    return (
-        <SlotTile
-            overline={capitalized(formats.weekday(day))}
-            title={String(day.day)}
-            label={formats.day(day)}
-            note={room > 0 ? texts.roomInDay(room) : texts.full}
-            unavailable={room === 0}
-            style={styles.day}
-            {...tile}
-        />
-    );
-}
-
-function TimeTile({slot, selected, onPress}: TileProps & {slot: Slot}): ReactElement {
+function TimeTile({slot, selected, onPress}: TimeTileProps): ReactElement {
     const texts = useTexts().slots;
     const time = useFormats().time(atItsOffset(slot.start));
     const room = placesLeft(slot);
@@ -134,9 +104,6 @@ function TimeTile({slot, selected, onPress}: TileProps & {slot: Slot}): ReactEle
 }
 
 const styles = StyleSheet.create({
-    strip: {flexGrow: 0, marginHorizontal: -SIZES.margin},
-    days: {gap: 8, paddingHorizontal: SIZES.margin},
-    day: {minWidth: 62},
     times: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 8, marginTop: -6},
     time: {width: '48.8%'},
 });
