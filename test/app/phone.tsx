@@ -1,4 +1,5 @@
 import {act, render, waitFor} from '@testing-library/react-native';
+import {AppState} from 'react-native';
 import {ApplicationMock} from 'react-native-navigation/Mock';
 import {startApp} from '../../src/startApp';
 import {startFakeServer} from '../fakeServer/fakeServer';
@@ -8,6 +9,13 @@ import {fakeServices} from './fakeServices';
 
 const phonesInUse = [];
 const openRequests = new Set();
+
+const appStateListeners = new Set();
+
+AppState.addEventListener.mockImplementation((_event, listener) => {
+    appStateListeners.add(listener);
+    return {remove: () => appStateListeners.delete(listener)};
+});
 
 const realFetch = globalThis.fetch;
 globalThis.fetch = async request => {
@@ -90,8 +98,17 @@ export async function newPhone({languageTag = 'en-US', clockError = 0, member: d
             await act(async () => state.connectivityListeners.forEach(listener => listener(online)));
         },
 
+        /** Switches to another app and back. */
+        async leaveAndReturn() {
+            for (const status of ['background', 'active']) {
+                await act(async () => appStateListeners.forEach(listener => listener(status)));
+            }
+            await settle();
+        },
+
         async tapAlert(link) {
             await act(async () => state.alertListeners.forEach(listener => listener(link)));
+            await settle();
         },
     };
     phonesInUse.push(phone);

@@ -10,10 +10,12 @@ export function visible() {
 }
 
 /** Taps the control with that name or text, and by default waits for whatever it asked of the server. */
-export async function tap(name, {role = 'button', index = 0, settled = true} = {}) {
+export async function tap(name, {role = 'button', index = 0, times = 1, settled = true} = {}) {
     const controls = await waitFor(() => visible().getAllByRole(role, {name, disabled: false}));
     await act(async () => {
-        fireEvent.press(controls[index]);
+        for (let press = 0; press < times; press++) {
+            fireEvent.press(controls[index]);
+        }
     });
     if (settled) {
         await settle();
