@@ -53,3 +53,9 @@ test('a body past 64 MB is too large', async () => {
 
     expect(reply.status).toBe(413);
 });
+
+test('millions of empty lines are too large', async () => {
+    const reply = await send(newCooperative(), FILE + ';;;\r\n'.repeat(2_000_000));
+
+    expect(reply.body).toMatchObject({error: 'tooLarge', message: expect.stringContaining('empty ones included')});
+});

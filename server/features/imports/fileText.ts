@@ -1,6 +1,7 @@
 import {TextDecoder} from 'node:util';
 import type {Request} from 'express';
 import {Refusal} from '../../http/errors';
+import {refuseTooManyLines} from './limits';
 import {unreadableFile} from './problems';
 
 /** The first bytes of a zip archive, which .xlsx and .ods files are, and of an .xls file. */
@@ -14,6 +15,13 @@ export function fileText(request: Request): string {
     }
 
     const charset = request.get('Content-Type')?.match(/charset="?([^";\s]+)/i)?.[1] ?? 'utf-8';
+    const text = decode(bytes, charset);
+    refuseTooManyLines(text);
+    // Files joined end to end have byte-order marks past their start.
+    return text.replaceAll('\ufeff', '').replace(/\r\n?/g, '\n').trimEnd();
+}
+
+function decode(bytes: Buffer, charset: string): string {
     const decoder = strictDecoder(charset);
     if (bytes.includes(0) && !decoder.encoding.startsWith('utf-16')) {
         throw unreadableFile(
@@ -22,9 +30,7 @@ export function fileText(request: Request): string {
     }
     try {
         // Unless it streams, Node 20 reads windows-1252 as Latin-1, which ruins dashes and curly quotes.
-        const text = decoder.decode(bytes, {stream: true}) + decoder.decode();
-        // Files joined end to end have byte-order marks past their start.
-        return text.replaceAll('\ufeff', '').replace(/\r\n?/g, '\n').trimEnd();
+        return decoder.decode(bytes, {stream: true}) + decoder.decode();
     } catch {
         throw unreadableFile(
             `The file is not in ${decoder.encoding}. Send it with Content-Type: text/csv; charset=windows-1252.`,

@@ -6,11 +6,12 @@ import {type Route, staffRoute} from '../../http/route';
 import {type Cells, cellSchemas} from './cells';
 import {fileText} from './fileText';
 import {looseName} from './header';
+import {MAX_FILE_SIZE} from './limits';
 import {DECIMAL_MARKS} from './numbers';
 import {problemList, RowProblem} from './problems';
 import {type NumberedRow, readRows, type RowSchema} from './readRows';
 
-const readBytes = express.raw({limit: '64mb', type: () => true});
+const readBytes = express.raw({limit: MAX_FILE_SIZE, type: () => true});
 
 export const importQuerySchema = z.object({
     dryRun: z.stringbool().default(false),

@@ -1,10 +1,9 @@
 import {z} from 'zod';
-import {type FileProblem, Refusal} from '../../http/errors';
+import type {FileProblem} from '../../http/errors';
 import {type CsvRow, forEachRow} from './csv';
 import {columnOf, findTable, type Table} from './header';
+import {refuseTooManyRows} from './limits';
 import {problemList} from './problems';
-
-const MAX_ROWS = 1_000_000;
 
 /** A `z.object` of cells, with any refinements that compare them. */
 export type RowSchema<Row> = z.ZodType<Row> & {shape: Record<string, z.ZodType>};
@@ -21,7 +20,7 @@ export async function readRows<Row>(
     key: Array<keyof Row & string>,
 ): Promise<Array<NumberedRow<Row>>> {
     const table = findTable(text, schema.shape);
-    refuseTooManyRows(table);
+    refuseTooManyRows(table.text);
 
     const compiledSchema = z.compile(schema);
     const rowsByKey = new Map<string, NumberedRow<Row>>();
@@ -54,18 +53,6 @@ export async function readRows<Row>(
     });
     problems.refuseIfAny();
     return [...rowsByKey.values()];
-}
-
-/** Counts filled lines, which is much quicker than reading them. */
-function refuseTooManyRows({text}: Table): void {
-    const filledLine = /[^\s;,"][^\n]*/g;
-    // The header is number 0.
-    for (let rowNumber = 0; filledLine.test(text); rowNumber++) {
-        if (rowNumber > MAX_ROWS) {
-            const message = `A file holds up to ${MAX_ROWS.toLocaleString('en')} rows. Send it in parts.`;
-            throw new Refusal('tooLarge', {message});
-        }
-    }
 }
 
 function layoutProblem({cells, hasBrokenQuote}: CsvRow, {width}: Table): string | null {
