@@ -1,4 +1,11 @@
-import {type Grant, type GrantFunction, type GrantTerms, inUsualOrder, shortName} from '../../../domain/grants';
+import {
+    type Grant,
+    type GrantFunction,
+    type GrantTerms,
+    inUsualOrder,
+    RELATIONS,
+    shortName,
+} from '../../../domain/grants';
 import type {Context} from '../../context';
 
 export interface Person {
@@ -70,5 +77,10 @@ function byPerson(rows: GrantRow[]): Grant[] {
         const earlier = grants.get(person.memberId)?.functions ?? [];
         grants.set(person.memberId, {...person, functions: inUsualOrder([...earlier, grantFunction])});
     }
-    return [...grants.values()].sort((first, second) => first.name.localeCompare(second.name, 'pt'));
+    return [...grants.values()].sort(familyFirstThenByName);
+}
+
+function familyFirstThenByName(first: Grant, second: Grant): number {
+    const relationOrder = RELATIONS.indexOf(first.relation) - RELATIONS.indexOf(second.relation);
+    return relationOrder || first.name.localeCompare(second.name, 'pt');
 }

@@ -1,1 +1,2 @@
-export {};
+export * from './myArea';
+export * from './security';

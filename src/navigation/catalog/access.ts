@@ -1,3 +1,11 @@
 import type {AppFunction} from '.';
 
-export const accessFunctions: AppFunction[] = [];
+export const accessFunctions: AppFunction[] = [
+    {
+        link: 'access',
+        section: 'account',
+        icon: 'account-multiple-outline',
+        screen: 'MyArea/Access',
+        wording: texts => texts.grants,
+    },
+];

@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {Card} from '../../components/Card';
 import {Page} from '../../components/Page';
 import {Tag} from '../../components/Tag';
 import {useTexts} from '../../hooks/useTexts';
@@ -6,6 +7,8 @@ import {MenuSection} from '../../navigation/MenuSection';
 import {selectUnreadCount} from '../../store/endpoints/notifications';
 import {useAppSelector} from '../../store/hooks';
 import {SignOutButton} from '../SignIn/SignOutButton';
+import {AboutTheApp} from './AboutTheApp';
+import {ProfileCard} from './Profile/ProfileCard';
 
 export function MyAreaScreen(): ReactElement {
     const {sections, notifications} = useTexts();
@@ -14,9 +17,13 @@ export function MyAreaScreen(): ReactElement {
 
     return (
         <Page>
+            <ProfileCard />
             <MenuSection section="account" title={sections.account} news={{notifications: {trailing: unreadTag}}} />
             <MenuSection section="cooperative" title={sections.cooperative} />
-            <SignOutButton />
+            <Card flush>
+                <SignOutButton />
+            </Card>
+            <AboutTheApp />
         </Page>
     );
 }

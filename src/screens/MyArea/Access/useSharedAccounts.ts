@@ -5,7 +5,7 @@ import {useGrantsQuery} from '../../../store/endpoints/grants';
 
 /** The options of an account picker, whose values are holders' ids. None when nobody granted the function. */
 export function useSharedAccounts(grantFunction: GrantFunction): Array<Option<string | undefined>> {
-    const texts = useTexts().grants;
+    const texts = useTexts();
     const grants = useGrantsQuery();
     const holders = grants.data?.received.filter(grant => grant.functions.includes(grantFunction)) ?? [];
     if (holders.length === 0) {
@@ -13,11 +13,11 @@ export function useSharedAccounts(grantFunction: GrantFunction): Array<Option<st
     }
 
     return [
-        {value: undefined, label: texts.myAccount},
+        {value: undefined, label: texts.grants.myAccount},
         ...holders.map(holder => ({
             value: holder.memberId,
             label: holder.name,
-            hint: texts.registrationOf(holder.registration),
+            hint: texts.profile.registrationOf(holder.registration),
         })),
     ];
 }

@@ -1,0 +1,44 @@
+import {enrolmentCodeOf} from '../../../dev/sample/authenticator';
+import {HELENA, PASSWORD} from '../../../dev/sample/people';
+import {tour} from '../support/tour';
+
+tour('profile', async ({page, phone, texts, stop}) => {
+    await phone.openAs(HELENA);
+    await page.getByRole('tab', {name: texts.tabs.MyArea}).click();
+    await page.getByRole('button', {name: texts.privacyPolicy.title}).scrollIntoViewIfNeeded();
+    await stop('my-area-end');
+
+    await page.getByRole('button', {name: HELENA.name}).click();
+    await stop('profile');
+});
+
+tour('security', async ({page, phone, server, texts, stop}) => {
+    const tap = (name: string) => page.getByRole('button', {name}).click();
+
+    async function enterCode(code: string) {
+        await page.getByRole('textbox', {name: texts.secondFactor.code}).fill(code);
+        await tap(texts.secondFactor.verify);
+    }
+
+    await phone.openAs(HELENA);
+    await page.getByRole('tab', {name: texts.tabs.MyArea}).click();
+    await tap(texts.security.title);
+    await stop('security');
+
+    await tap(texts.passwordChange.title);
+    await stop('security-password');
+
+    await tap(texts.common.cancel);
+    await tap(texts.factorReset.title);
+    await page.getByLabel(texts.signIn.password, {exact: true}).fill(PASSWORD);
+    await stop('security-reset-factor');
+
+    await tap(texts.signIn.continue);
+    await enterCode(server.nextCode(HELENA));
+    await phone.text(texts.enrolment.title).waitFor();
+    await stop('security-new-factor');
+
+    await enterCode(String(enrolmentCodeOf(server.cooperative.context, HELENA)));
+    await phone.text(texts.factorReset.changed.hint).waitFor();
+    await stop('security-changed');
+});
