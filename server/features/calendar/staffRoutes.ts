@@ -1,0 +1,52 @@
+import {z} from 'zod';
+import {calendarEventSchema} from '../../../domain/calendar';
+import {instantSchema} from '../../../domain/dates';
+import {pageOf} from '../../../domain/lists';
+import type {Context} from '../../context';
+import {found} from '../../http/errors';
+import {sequenceQuerySchema} from '../../http/paging';
+import {type Route, staffRoute} from '../../http/route';
+import {codeParamsSchema, filledText, optionalText} from '../../http/staffRecords';
+import {eventQueries} from './queries';
+
+const THIS_CENTURY = /^20/;
+
+const eventFieldsSchema = z.object({
+    title: filledText(120),
+    start: instantSchema.refine(start => THIS_CENTURY.test(start), 'outOfRange'),
+    place: filledText(200),
+    description: optionalText(1000),
+});
+
+export function calendarStaffRoutes(context: Context): Route[] {
+    const events = eventQueries(context);
+
+    return [
+        staffRoute({
+            method: 'get',
+            path: '/admin/events',
+            summary: "The calendar's events, the last one added first",
+            query: sequenceQuerySchema,
+            reply: pageOf(calendarEventSchema),
+            handle: ({query}) => events.page(query.cursor),
+        }),
+        staffRoute({
+            method: 'put',
+            path: '/admin/events/:code',
+            summary: 'Add or replace an event',
+            params: codeParamsSchema,
+            body: eventFieldsSchema,
+            reply: calendarEventSchema,
+            handle: ({params, body}) => events.save({code: params.code, ...body}),
+        }),
+        staffRoute({
+            method: 'delete',
+            path: '/admin/events/:code',
+            summary: 'Remove an event',
+            params: codeParamsSchema,
+            handle({params}) {
+                found(events.remove(params.code));
+            },
+        }),
+    ];
+}
