@@ -1,0 +1,45 @@
+import {z} from 'zod';
+import {fundPurposeSchema} from '../../../domain/fundRequests';
+import {listOf} from '../../../domain/lists';
+import type {Context} from '../../context';
+import {found} from '../../http/errors';
+import {type Route, staffRoute} from '../../http/route';
+import {fundPurposeQueries} from './queries';
+
+const codeParamsSchema = z.object({code: z.string().regex(/^[\w.-]{1,64}$/)});
+
+export function fundPurposeStaffRoutes(context: Context): Route[] {
+    const purposes = fundPurposeQueries(context);
+
+    return [
+        staffRoute({
+            method: 'get',
+            path: '/admin/fund-purposes',
+            summary: 'The purposes of fund requests, in the order in which they were added',
+            reply: listOf(fundPurposeSchema),
+            handle: () => ({items: purposes.list()}),
+        }),
+        staffRoute({
+            method: 'put',
+            path: '/admin/fund-purposes/:code',
+            summary: 'Add or reword a purpose',
+            params: codeParamsSchema,
+            body: z.object({label: z.string().trim().min(1).max(100)}),
+            reply: fundPurposeSchema,
+            handle({params, body}) {
+                const purpose = {code: params.code, label: body.label};
+                purposes.save(purpose);
+                return purpose;
+            },
+        }),
+        staffRoute({
+            method: 'delete',
+            path: '/admin/fund-purposes/:code',
+            summary: 'Stop offering a purpose. Requests already made keep it',
+            params: codeParamsSchema,
+            handle({params}) {
+                found(purposes.remove(params.code));
+            },
+        }),
+    ];
+}
