@@ -1,0 +1,44 @@
+import {z} from 'zod';
+import {loadSchema} from '../../../domain/reception';
+import {ticketPageSchema, totalsOf} from '../../../domain/tickets';
+import type {Context} from '../../context';
+import {memberRoute, type Route} from '../../http/route';
+import {grantChecks} from '../grants/grantChecks';
+import {ticketQueries} from './queries';
+import {cursorSchema} from './rows';
+
+const ticketQuerySchema = z.object({
+    harvestYear: z.union([z.literal('latest'), z.coerce.number().int().min(1900).max(2200)]).optional(),
+    product: z.string().min(1).max(200).optional(),
+    cursor: cursorSchema,
+});
+
+export function ticketRoutes(context: Context): Route[] {
+    const tickets = ticketQueries(context);
+    const grants = grantChecks(context);
+
+    return [
+        memberRoute({
+            method: 'get',
+            path: '/tickets',
+            summary: "The member's own delivery tickets, newest first, with the totals of the whole filter",
+            query: ticketQuerySchema,
+            reply: ticketPageSchema,
+            handle({memberId, query}) {
+                const crops = tickets.cropsOf(memberId);
+                const harvestYear = query.harvestYear === 'latest' ? crops[0]?.harvestYear : query.harvestYear;
+                const filter = {harvestYear, product: query.product};
+                return {...tickets.pageOf(memberId, filter, query.cursor), totals: totalsOf(crops, filter), crops};
+            },
+        }),
+        memberRoute({
+            method: 'get',
+            path: '/tickets/:id',
+            summary: 'A ticket of the member, or of a holder who shares their loads',
+            params: z.object({id: z.string().max(100)}),
+            reply: loadSchema,
+            handle: ({memberId, params}) =>
+                tickets.byId(params.id, [memberId, ...grants.holdersOf(memberId, 'harvest_loads')]),
+        }),
+    ];
+}
