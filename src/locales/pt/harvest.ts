@@ -1,1 +1,3 @@
-export {};
+export * from './grainStock';
+export * from './reception';
+export * from './tickets';
