@@ -2,6 +2,7 @@ import {IANAZone} from 'luxon';
 import {z} from 'zod';
 
 const MIN_SECRET_LENGTH = 32;
+const MAX_NAME_LENGTH = 200;
 const MAX_PORT = 65_535;
 const LOG_LEVELS = ['fatal', 'error', 'warn', 'info', 'debug', 'trace', 'silent'] as const;
 
@@ -29,6 +30,7 @@ const settingsSchema = z.object({
         .string()
         .refine(zone => IANAZone.isValidZone(zone), 'must be a time zone such as America/Sao_Paulo')
         .default('America/Sao_Paulo'),
+    COOPERATIVE_NAME: z.string().trim().max(MAX_NAME_LENGTH, `takes up to ${MAX_NAME_LENGTH} characters`).optional(),
     TRUST_PROXY: trustProxySchema.default(0),
     LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`).default('info'),
     SIGN_IN_RATE_LIMIT: z.coerce.number('must be a whole number above 0').int().min(1).default(60),

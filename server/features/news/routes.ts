@@ -1,0 +1,30 @@
+import {z} from 'zod';
+import {pageOf} from '../../../domain/lists';
+import {articleSchema, headlineSchema} from '../../../domain/news';
+import type {Context} from '../../context';
+import {memberRoute, type Route} from '../../http/route';
+import {newsQueries} from './queries';
+import {newsQuerySchema} from './schemas';
+
+export function newsRoutes(context: Context): Route[] {
+    const news = newsQueries(context);
+
+    return [
+        memberRoute({
+            method: 'get',
+            path: '/news',
+            summary: 'The published news, newest first, each with its opening words',
+            query: newsQuerySchema,
+            reply: pageOf(headlineSchema),
+            handle: ({query}) => news.publishedPage(query.cursor),
+        }),
+        memberRoute({
+            method: 'get',
+            path: '/news/:id',
+            summary: 'One published article',
+            params: z.object({id: z.string().max(100)}),
+            reply: articleSchema,
+            handle: ({params}) => news.published(params.id),
+        }),
+    ];
+}

@@ -1,0 +1,39 @@
+import {z} from 'zod';
+import {pageOf} from '../../../domain/lists';
+import type {Context} from '../../context';
+import {type Route, staffRoute} from '../../http/route';
+import {newsQueries} from './queries';
+import {articleFieldsSchema, newsQuerySchema, staffArticleSchema} from './schemas';
+
+const codeParamsSchema = z.object({code: z.string().regex(/^[\w.-]{1,64}$/)});
+
+export function newsStaffRoutes(context: Context): Route[] {
+    const news = newsQueries(context);
+
+    return [
+        staffRoute({
+            method: 'get',
+            path: '/admin/news',
+            summary: 'The news, newest first, including articles that members cannot see yet',
+            query: newsQuerySchema,
+            reply: pageOf(staffArticleSchema),
+            handle: ({query}) => news.staffPage(query.cursor),
+        }),
+        staffRoute({
+            method: 'put',
+            path: '/admin/news/:code',
+            summary: 'Add or replace an article. Members see it from publishedAt, or at once',
+            params: codeParamsSchema,
+            body: articleFieldsSchema,
+            reply: staffArticleSchema,
+            handle: ({params, body}) => news.save(params.code, body),
+        }),
+        staffRoute({
+            method: 'delete',
+            path: '/admin/news/:code',
+            summary: 'Remove an article',
+            params: codeParamsSchema,
+            handle: ({params}) => news.remove(params.code),
+        }),
+    ];
+}
