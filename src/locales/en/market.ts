@@ -1,1 +1,2 @@
-export {};
+export * from './marketInformation';
+export * from './surplus';

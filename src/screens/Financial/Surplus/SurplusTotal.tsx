@@ -1,0 +1,37 @@
+import {makeStyles} from '@rneui/themed';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {subtotalsOf, type SurplusReport} from '../../../../domain/surplus';
+import {Caption} from '../../../components/Caption';
+import {Text} from '../../../components/Text';
+import {useFormats} from '../../../hooks/useFormats';
+import {useTexts} from '../../../hooks/useTexts';
+import {layout} from '../../../styles/layout';
+import {SIZES} from '../../../styles/theme';
+
+export function SurplusTotal({report}: {report: SurplusReport}): ReactElement {
+    const styles = useStyles();
+    const texts = useTexts().surplus;
+    const formats = useFormats();
+
+    return (
+        <View accessible style={styles.card}>
+            <Text color="mutedOnBand">{texts.shareOf(report.year)}</Text>
+            <Text variant="figure" color="onBand" numberOfLines={1} adjustsFontSizeToFit>
+                {formats.money(report.totalCents)}
+            </Text>
+            {subtotalsOf(report).map(({kind, cents}) => (
+                <View key={kind} style={layout.spread}>
+                    <Caption color="mutedOnBand">{texts[kind]}</Caption>
+                    <Text variant="label" color="onBand">
+                        {formats.money(cents)}
+                    </Text>
+                </View>
+            ))}
+        </View>
+    );
+}
+
+const useStyles = makeStyles(({colors}) => ({
+    card: {gap: 4, padding: SIZES.margin, borderRadius: SIZES.cardRadius, backgroundColor: colors.band},
+}));
