@@ -38,6 +38,7 @@ export function emptyCooperative(clock: Clock, language: Language): Cooperative 
         SERVER_SECRET: randomToken(),
         LOG_LEVEL: 'warn',
         TIME_ZONE,
+        COOPERATIVE_NAME: 'Cooperativa Agrícola Serra Alta',
     });
     const context = {db: openDatabase(settings.DATABASE_PATH), clock, settings};
     const server = createServer(context);
