@@ -34,6 +34,7 @@ function readLitres(typed: string): number {
 export const typedFuelRequestSchema = newFuelRequestSchema.extend({
     litres: z.string().trim().min(1).transform(readLitres).pipe(litresSchema),
 });
+export type TypedFuelRequest = z.input<typeof typedFuelRequestSchema>;
 
 export const fuelStatusSchema = z.enum(['submitted', 'scheduled', 'delivered', 'cancelled']);
 export type FuelStatus = z.infer<typeof fuelStatusSchema>;

@@ -1,1 +1,4 @@
-export {};
+export * from './fuelRequests';
+export * from './fundRequests';
+export * from './memberRequests';
+export * from './updateRequests';

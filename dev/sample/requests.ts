@@ -1,0 +1,103 @@
+import {type Profile, profileSchema} from '../../domain/members';
+import {memberRequestSchema} from '../../domain/requests';
+import type {Cooperative} from './cooperative';
+import {HELENA, MARTA, OTTO, type Person} from './people';
+import {on, type Timeline} from './timeline';
+
+const PURPOSES = {
+    'crop-costs': 'Crop costs',
+    'grain-advance': 'Advance on stored grain',
+    machinery: 'Machinery and repairs',
+    buildings: 'Farm buildings',
+    household: 'Household expenses',
+};
+
+interface SampleRequest {
+    person: Person;
+    daysAgo: number;
+    path: string;
+    body(helena: Profile, day: Timeline['day']): object;
+    /** Staff make one a day, starting the day after. */
+    moves: Array<{status: string; staffNote?: string}>;
+}
+
+const REQUESTS: SampleRequest[] = [
+    {
+        person: HELENA,
+        daysAgo: 96,
+        path: '/fund-requests',
+        body: (_helena, day) => ({amountCents: 12_000_000, purpose: 'crop-costs', desiredDate: day(-94)}),
+        moves: [{status: 'approved'}, {status: 'paid'}],
+    },
+    {
+        person: HELENA,
+        daysAgo: 48,
+        path: '/fund-requests',
+        body: (_helena, day) => ({amountCents: 38_000_000, purpose: 'buildings', desiredDate: day(-20)}),
+        moves: [{status: 'rejected', staffNote: 'We need the builder’s estimate first. Bring it to your unit.'}],
+    },
+    {
+        person: MARTA,
+        daysAgo: 9,
+        path: '/fund-requests',
+        body: (helena, day) => ({
+            amountCents: 4_500_000,
+            purpose: 'machinery',
+            desiredDate: day(8),
+            holderId: helena.id,
+        }),
+        moves: [],
+    },
+    {
+        person: HELENA,
+        daysAgo: 41,
+        path: '/fuel-requests',
+        body: ({farms}) => ({fuelType: 'gasoline', litres: 200, mode: 'pickup', farmId: farms[1]?.id}),
+        moves: [{status: 'scheduled'}, {status: 'delivered'}],
+    },
+    {
+        person: HELENA,
+        daysAgo: 12,
+        path: '/fuel-requests',
+        body: ({farms}) => ({fuelType: 'diesel_s10', litres: 5000, mode: 'delivery', farmId: farms[0]?.id}),
+        moves: [{status: 'scheduled', staffNote: 'The tanker comes next Monday, between 8:00 and 11:00.'}],
+    },
+    {
+        person: HELENA,
+        daysAgo: 1,
+        path: '/fuel-requests',
+        body: ({farms}) => ({fuelType: 'diesel_s500', litres: 1500, mode: 'delivery', farmId: farms[1]?.id}),
+        moves: [],
+    },
+    {
+        person: HELENA,
+        daysAgo: 130,
+        path: '/update-requests',
+        body: () => ({changes: {email: HELENA.email}}),
+        moves: [{status: 'applied'}],
+    },
+    {
+        person: MARTA,
+        daysAgo: 14,
+        path: '/update-requests',
+        body: () => ({changes: {address: 'Rua dos Ipês, 90, Guarapuava, PR'}}),
+        moves: [{status: 'rejected', staffNote: 'Please bring a proof of address to your unit.'}],
+    },
+    {person: OTTO, daysAgo: 2, path: '/update-requests', body: () => ({changes: {phone: '42 95550-0771'}}), moves: []},
+];
+
+export function requests({office, member}: Cooperative, {at, beginning, day}: Timeline): void {
+    for (const [code, label] of Object.entries(PURPOSES)) {
+        at(beginning, () => office.put(`/admin/fund-purposes/${code}`, {label}));
+    }
+
+    for (const {person, daysAgo, path, body, moves} of REQUESTS) {
+        at(on(day(-daysAgo), '08:35'), async () => {
+            const helena = profileSchema.parse(await member(HELENA).get('/me'));
+            const {id} = memberRequestSchema.parse(await member(person).post(path, body(helena, day)));
+            moves.forEach((move, index) => {
+                at(on(day(index + 1 - daysAgo), '14:10'), () => office.patch(`/admin${path}/${id}`, move));
+            });
+        });
+    }
+}

@@ -1,0 +1,36 @@
+export const fundRequests = {
+    title: 'Fund request',
+    hint: 'Ask the cooperative for funds',
+    keywords: 'money loan credit advance financing borrow cash funding capital',
+    formTitle: 'Request funds',
+    none: {title: 'No fund requests yet', hint: 'Ask the cooperative for funds, and follow its answer here.'},
+    noneForHolder: {
+        title: 'You have requested nothing for this account',
+        hint: 'Only the requests that you make for it show here.',
+    },
+    noPurposes: {
+        title: 'Fund requests are not open',
+        hint: 'The cooperative has not listed what funds can be requested for.',
+    },
+    intro: {title: 'How much do you need?', text: 'The cooperative reviews each request and answers in the app.'},
+    account: 'Account',
+    accountNotShared: 'No longer shared with you',
+    holderIsTold: 'The holder will be told that you asked',
+    requestedBy: 'Requested by',
+    amount: 'Amount',
+    upTo: (limit: string): string => `Up to ${limit}`,
+    overLimit: (limit: string): string => `Ask for ${limit} at most`,
+    purpose: 'Purpose',
+    purposeProblems: {
+        required: 'Choose a purpose',
+        unknownPurpose: 'That purpose is no longer offered. Choose another.',
+    },
+    desiredDate: 'Desired date',
+    dateProblems: {required: 'Choose a date', inThePast: 'That day is over at the cooperative. Choose a later one.'},
+    statuses: {
+        submitted: {label: 'Submitted', outlook: 'We will let you know when the cooperative answers.'},
+        approved: {label: 'Approved', outlook: 'We will let you know when it is paid.'},
+        rejected: {label: 'Rejected', outlook: 'You can send a new request, or talk to the cooperative.'},
+        paid: {label: 'Paid', outlook: 'The cooperative has released the funds.'},
+    },
+};

@@ -1,0 +1,68 @@
+import {DateTime} from 'luxon';
+import type {ReactElement} from 'react';
+import type {MemberRequest} from '../../../domain/requests';
+import {Banner} from '../../components/Banner';
+import {Card} from '../../components/Card';
+import {IconTile} from '../../components/IconTile';
+import type {Query} from '../../components/queries/query';
+import {QueryPage} from '../../components/queries/QueryPage';
+import {Row} from '../../components/Row';
+import {useFormats} from '../../hooks/useFormats';
+import {useTexts} from '../../hooks/useTexts';
+import type {Fact, SentOutline} from './outline';
+import {OutlineView} from './OutlineView';
+
+export interface RequestScreenProps<Request> {
+    id: string;
+    /** The request as the screen before had it. It shows at once, and stays if the signal goes. */
+    known?: Pick<Query<Request>, 'currentData' | 'fulfilledTimeStamp'>;
+}
+
+interface RequestPageProps<Request> extends Pick<RequestScreenProps<Request>, 'known'> {
+    query: Query<Request>;
+    outlineOf(request: Request): SentOutline;
+}
+
+export function RequestPage<Request extends MemberRequest>({
+    query,
+    known,
+    outlineOf,
+}: RequestPageProps<Request>): ReactElement {
+    return (
+        <QueryPage query={query.currentData ? query : {...query, ...known}}>
+            {request => <RequestDetails request={request} outline={outlineOf(request)} />}
+        </QueryPage>
+    );
+}
+
+function RequestDetails({request, outline}: {request: MemberRequest; outline: SentOutline}): ReactElement {
+    const texts = useTexts().requests;
+    const formats = useFormats();
+    const {status} = outline;
+
+    function moment(label: string, instant: string | null): Fact[] {
+        return instant ? [{label, value: formats.dateAndTime(DateTime.fromISO(instant))}] : [];
+    }
+    const facts = [
+        ...outline.facts,
+        ...moment(texts.requested, request.createdAt),
+        ...moment(texts.statusSince(status.label), request.statusChangedAt),
+    ];
+
+    return (
+        <>
+            <OutlineView {...outline} facts={facts}>
+                {request.staffNote && (
+                    <Card flush>
+                        <Row
+                            leading={<IconTile icon="message-text-outline" tone={status.tone} />}
+                            overline={texts.staffNote}
+                            title={request.staffNote}
+                        />
+                    </Card>
+                )}
+            </OutlineView>
+            <Banner tone="info" text={status.outlook} />
+        </>
+    );
+}
