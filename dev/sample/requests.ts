@@ -1,3 +1,4 @@
+import type {Language} from '../../domain/languages';
 import {type Profile, profileSchema} from '../../domain/members';
 import {memberRequestSchema} from '../../domain/requests';
 import type {Cooperative} from './cooperative';
@@ -5,11 +6,11 @@ import {HELENA, MARTA, OTTO, type Person} from './people';
 import {on, type Timeline} from './timeline';
 
 const PURPOSES = {
-    'crop-costs': 'Crop costs',
-    'grain-advance': 'Advance on stored grain',
-    machinery: 'Machinery and repairs',
-    buildings: 'Farm buildings',
-    household: 'Household expenses',
+    'crop-costs': {en: 'Crop costs', pt: 'Custeio da lavoura'},
+    'grain-advance': {en: 'Advance on stored grain', pt: 'Adiantamento sobre grãos depositados'},
+    machinery: {en: 'Machinery and repairs', pt: 'Máquinas e consertos'},
+    buildings: {en: 'Farm buildings', pt: 'Benfeitorias'},
+    household: {en: 'Household expenses', pt: 'Despesas da família'},
 };
 
 interface SampleRequest {
@@ -18,7 +19,7 @@ interface SampleRequest {
     path: string;
     body(helena: Profile, day: Timeline['day']): object;
     /** Staff make one a day, starting the day after. */
-    moves: Array<{status: string; staffNote?: string}>;
+    moves: Array<{status: string; staffNote?: Record<Language, string>}>;
 }
 
 const REQUESTS: SampleRequest[] = [
@@ -34,7 +35,15 @@ const REQUESTS: SampleRequest[] = [
         daysAgo: 48,
         path: '/fund-requests',
         body: (_helena, day) => ({amountCents: 38_000_000, purpose: 'buildings', desiredDate: day(-20)}),
-        moves: [{status: 'rejected', staffNote: 'We need the builder’s estimate first. Bring it to your unit.'}],
+        moves: [
+            {
+                status: 'rejected',
+                staffNote: {
+                    en: 'We need the builder’s estimate first. Bring it to your unit.',
+                    pt: 'Precisamos antes do orçamento da obra. Leve-o à sua unidade.',
+                },
+            },
+        ],
     },
     {
         person: MARTA,
@@ -57,10 +66,18 @@ const REQUESTS: SampleRequest[] = [
     },
     {
         person: HELENA,
-        daysAgo: 12,
+        daysAgo: 3,
         path: '/fuel-requests',
         body: ({farms}) => ({fuelType: 'diesel_s10', litres: 5000, mode: 'delivery', farmId: farms[0]?.id}),
-        moves: [{status: 'scheduled', staffNote: 'The tanker comes next Monday, between 8:00 and 11:00.'}],
+        moves: [
+            {
+                status: 'scheduled',
+                staffNote: {
+                    en: 'The tanker comes next Monday, between 8:00 and 11:00.',
+                    pt: 'O caminhão passa na próxima segunda, entre 8h e 11h.',
+                },
+            },
+        ],
     },
     {
         person: HELENA,
@@ -81,21 +98,30 @@ const REQUESTS: SampleRequest[] = [
         daysAgo: 14,
         path: '/update-requests',
         body: () => ({changes: {address: 'Rua dos Ipês, 90, Guarapuava, PR'}}),
-        moves: [{status: 'rejected', staffNote: 'Please bring a proof of address to your unit.'}],
+        moves: [
+            {
+                status: 'rejected',
+                staffNote: {
+                    en: 'Please bring a proof of address to your unit.',
+                    pt: 'Leve um comprovante de endereço à sua unidade.',
+                },
+            },
+        ],
     },
     {person: OTTO, daysAgo: 2, path: '/update-requests', body: () => ({changes: {phone: '42 95550-0771'}}), moves: []},
 ];
 
-export function requests({office, member}: Cooperative, {at, beginning, day}: Timeline): void {
+export function requests({office, member, language}: Cooperative, {at, beginning, day}: Timeline): void {
     for (const [code, label] of Object.entries(PURPOSES)) {
-        at(beginning, () => office.put(`/admin/fund-purposes/${code}`, {label}));
+        at(beginning, () => office.put(`/admin/fund-purposes/${code}`, {label: label[language]}));
     }
 
     for (const {person, daysAgo, path, body, moves} of REQUESTS) {
         at(on(day(-daysAgo), '08:35'), async () => {
             const helena = profileSchema.parse(await member(HELENA).get('/me'));
             const {id} = memberRequestSchema.parse(await member(person).post(path, body(helena, day)));
-            moves.forEach((move, index) => {
+            moves.forEach(({status, staffNote}, index) => {
+                const move = {status, staffNote: staffNote?.[language]};
                 at(on(day(index + 1 - daysAgo), '14:10'), () => office.patch(`/admin${path}/${id}`, move));
             });
         });

@@ -4,9 +4,8 @@ import {listOf} from '../../../domain/lists';
 import type {Context} from '../../context';
 import {found} from '../../http/errors';
 import {type Route, staffRoute} from '../../http/route';
+import {codeParamsSchema} from '../../http/staffRecords';
 import {fundPurposeQueries} from './queries';
-
-const codeParamsSchema = z.object({code: z.string().regex(/^[\w.-]{1,64}$/)});
 
 export function fundPurposeStaffRoutes(context: Context): Route[] {
     const purposes = fundPurposeQueries(context);
