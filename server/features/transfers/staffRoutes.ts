@@ -1,0 +1,36 @@
+import {z} from 'zod';
+import {pageOf} from '../../../domain/lists';
+import {transferStatusSchema} from '../../../domain/transfers';
+import type {Context} from '../../context';
+import {toPage} from '../../http/paging';
+import {type Route, staffRoute} from '../../http/route';
+import {queueQuerySchema} from '../queues/queues';
+import {transferAnswering} from './answering';
+import {transferQueries} from './queries';
+import {toQueuedTransfer} from './rows';
+import {answerSchema, queuedTransferSchema} from './schemas';
+
+export function transferStaffRoutes(context: Context): Route[] {
+    const transfers = transferQueries(context);
+    const answer = transferAnswering(context);
+
+    return [
+        staffRoute({
+            method: 'get',
+            path: '/admin/transfers',
+            summary: "Members' transfers, newest first, with the bank details to pay them to",
+            query: queueQuerySchema(transferStatusSchema),
+            reply: pageOf(queuedTransferSchema),
+            handle: ({query}) => toPage(transfers.queue(query), row => row.sequence, toQueuedTransfer),
+        }),
+        staffRoute({
+            method: 'patch',
+            path: '/admin/transfers/:id',
+            summary: 'Mark a transfer done, which posts its debit, or reject it',
+            params: z.object({id: z.string().max(100)}),
+            body: answerSchema,
+            reply: queuedTransferSchema,
+            handle: ({params, body}) => toQueuedTransfer(answer(params.id, body)),
+        }),
+    ];
+}
