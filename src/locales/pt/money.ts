@@ -1,1 +1,4 @@
-export {};
+export * from './commitments';
+export * from './reservations';
+export * from './statement';
+export * from './transfers';

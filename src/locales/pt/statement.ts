@@ -1,0 +1,27 @@
+import type * as en from '../en';
+
+export const availableBalance: typeof en.availableBalance = {
+    title: 'Saldo disponível',
+    held: (amount, transfers) =>
+        transfers === 1
+            ? `Já descontada uma transferência pendente de ${amount}`
+            : `Já descontadas ${transfers} transferências pendentes, que somam ${amount}`,
+    nothingHeld: 'Na sua conta na cooperativa',
+};
+
+export const statement: typeof en.statement = {
+    title: 'Extrato',
+    hint: 'Débitos, créditos e saldo',
+    keywords: 'conta corrente dinheiro lançamentos histórico movimentação pagamentos depósitos disponível',
+    days: days => `${days} dias`,
+    chooseDates: 'Outras datas',
+    from: 'De',
+    to: 'Até',
+    account: 'Conta',
+    credits: 'Créditos',
+    debits: 'Débitos',
+    credit: 'Crédito',
+    debit: 'Débito',
+    balance: amount => `Saldo ${amount}`,
+    none: {title: 'Nenhum lançamento neste período', hint: 'Escolha outras datas para ver lançamentos anteriores.'},
+};

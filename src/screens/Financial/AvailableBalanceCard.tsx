@@ -1,0 +1,52 @@
+import {makeStyles} from '@rneui/themed';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import type {AccountBalance} from '../../../domain/statement';
+import {Caption} from '../../components/Caption';
+import {IconButton} from '../../components/IconButton';
+import {hasFailed, type Query} from '../../components/queries/query';
+import {Text} from '../../components/Text';
+import {useFormats} from '../../hooks/useFormats';
+import {useOnline} from '../../hooks/useOnline';
+import {useTexts} from '../../hooks/useTexts';
+import {layout} from '../../styles/layout';
+import {SIZES} from '../../styles/theme';
+
+export function AvailableBalanceCard({query}: {query: Query<AccountBalance>}): ReactElement {
+    const {availableBalance: texts, common} = useTexts();
+    const styles = useStyles();
+    const formats = useFormats();
+    const online = useOnline();
+    const account = query.currentData;
+
+    function remark(): string {
+        if (account) {
+            const held = formats.money(account.balanceCents - account.availableCents);
+            return account.pendingTransfers > 0 ? texts.held(held, account.pendingTransfers) : texts.nothingHeld;
+        }
+        if (!online) {
+            return common.noConnection;
+        }
+        return hasFailed(query) ? common.couldNotLoad : common.loading;
+    }
+
+    return (
+        <View style={[layout.row, styles.card]}>
+            <View accessible style={styles.words}>
+                <Text color="mutedOnBand">{texts.title}</Text>
+                <Text variant="figure" color="onBand" numberOfLines={1} adjustsFontSizeToFit>
+                    {account ? formats.money(account.availableCents) : '—'}
+                </Text>
+                <Caption color="mutedOnBand">{remark()}</Caption>
+            </View>
+            {!account && online && hasFailed(query) && (
+                <IconButton icon="refresh" color="onBand" label={common.retry} onPress={() => query.refetch()} />
+            )}
+        </View>
+    );
+}
+
+const useStyles = makeStyles(({colors}) => ({
+    card: {padding: SIZES.margin, borderRadius: SIZES.cardRadius, backgroundColor: colors.band},
+    words: {flex: 1, gap: 2},
+}));

@@ -1,0 +1,14 @@
+import type {Page} from '../../../domain/lists';
+import type {Reservation} from '../../../domain/reservations';
+import {api} from '../api';
+import {BY_CURSOR, type Cursor} from '../paging';
+
+export const {useReservationsInfiniteQuery} = api.injectEndpoints({
+    endpoints: build => ({
+        reservations: build.infiniteQuery<Page<Reservation>, void, Cursor>({
+            infiniteQueryOptions: BY_CURSOR,
+            query: ({pageParam}) => ({url: '/reservations', params: {cursor: pageParam ?? undefined}}),
+            providesTags: ['Account'],
+        }),
+    }),
+});
