@@ -15,6 +15,7 @@ function runUpkeepOnce(cooperative, log = {error: jest.fn()}) {
 async function busyCooperative() {
     const {cooperative, account, session} = await newSession({trustDevice: true});
     await session.post('/me/2fa/reset', {password: PASSWORD, code: nextCodeOf(cooperative, account)});
+    await session.post('/member-lookups', {registration: '9999'});
     await logIn(cooperative, account);
     await logIn(cooperative, account, {password: 'a wrong guess'});
     await issueActivationCode(cooperative, account);

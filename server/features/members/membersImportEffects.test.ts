@@ -1,5 +1,6 @@
 import {activate, addAccount, issueActivationCode, logIn, signIn} from '../../../test/server/accounts';
 import {newCooperative} from '../../../test/server/cooperative';
+import {addGrant, grantsOf, newFamily} from '../../../test/server/grants';
 import {importMember} from '../../../test/server/imports';
 import {bookedIn, memberWithSeed} from '../../../test/server/seeds';
 
@@ -82,4 +83,36 @@ describe('a registration that arrives with another tax number', () => {
 
         expect((await logIn(cooperative, account)).body.enrolled).toBe(false);
     });
+});
+
+describe.each([
+    ['deactivation', {active: 'no'}],
+    ['another tax number', {tax_id: ANOTHER_TAX_ID}],
+])('%s', (_change, cells) => {
+    test('ends the grants that the member gave', async () => {
+        const {cooperative, helena, otto} = newFamily();
+        addGrant(cooperative, helena, otto, ['statement']);
+
+        await importMember(cooperative, helena, cells);
+
+        expect((await grantsOf(otto)).received).toEqual([]);
+    });
+
+    test('ends the grants that the member received', async () => {
+        const {cooperative, helena, otto} = newFamily();
+        addGrant(cooperative, helena, otto, ['statement']);
+
+        await importMember(cooperative, otto, cells);
+
+        expect((await grantsOf(helena)).given).toEqual([]);
+    });
+});
+
+test('a change of name keeps the member’s grants', async () => {
+    const {cooperative, helena, otto} = newFamily();
+    addGrant(cooperative, helena, otto, ['statement']);
+
+    await importMember(cooperative, helena, {name: 'Helena Lima'});
+
+    expect((await grantsOf(otto)).received).toMatchObject([{name: 'Helena Lima'}]);
 });
