@@ -6,6 +6,7 @@ interface ChangeWording {
 
 export const grants = {
     title: 'Access & authorizations',
+    barTitle: 'Access & authorizations',
     hint: 'What family and delegates can do',
     keywords: 'family group delegate share sharing permission grant revoke son daughter wife husband accountant',
     explanation: 'Choose what each person can do for you. Saving asks for your 6-digit code.',

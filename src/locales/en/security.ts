@@ -51,10 +51,10 @@ export const factorReset = {
     hint: 'Move to a new authenticator',
     intro: {
         title: 'Confirm that it is you',
-        text: 'You need your password and a code from the one you use today. It works until you confirm the new one.',
+        text: 'You need your password and a code from your current authenticator. It works until you confirm the new one.',
     },
     lost: 'Lost your authenticator? The cooperative can give you an activation code.',
-    purpose: 'First, a code from the authenticator that you use today.',
+    purpose: 'First, a code from your current authenticator.',
     startAgain: 'Start again',
     changed: {
         title: 'Authenticator changed',

@@ -2,6 +2,7 @@ import type * as en from '../en';
 
 export const grants: typeof en.grants = {
     title: 'Acessos e autorizações',
+    barTitle: 'Autorizações',
     hint: 'Familiares e representantes',
     keywords:
         'família grupo familiar representante procurador procuração compartilhar permissão autorizar liberar revogar filho filha esposa marido contador',

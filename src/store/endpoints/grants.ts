@@ -10,7 +10,7 @@ const grantsApi = api.injectEndpoints({
         }),
         changeGrant: build.mutation<null, GrantChange & Lookup>({
             query: ({registration, ...body}) => ({url: `/grants/${registration}`, method: 'PUT', body}),
-            invalidatesTags: ['Grants', 'Notifications'],
+            invalidatesTags: ['Grants'],
         }),
     }),
 });

@@ -4,9 +4,6 @@ import type {Enrolment} from '../../../domain/signIn';
 import {api} from '../api';
 import type {AppThunk} from '../createStore';
 
-/** Each change ends some device's trust, and leaves a notification. */
-const invalidatesTags = ['Devices', 'Notifications'] as const;
-
 export const {
     useTrustedDevicesQuery,
     useRemoveDeviceMutation,
@@ -22,18 +19,18 @@ export const {
         }),
         removeDevice: build.mutation<null, string>({
             query: id => ({url: `/trusted-devices/${id}`, method: 'DELETE'}),
-            invalidatesTags,
+            invalidatesTags: ['Devices'],
         }),
         changePassword: build.mutation<null, PasswordChange>({
             query: body => ({url: '/me/password', method: 'PUT', body}),
-            invalidatesTags,
+            invalidatesTags: ['Devices'],
         }),
         resetFactor: build.mutation<Enrolment, FactorReset>({
             query: body => ({url: '/me/2fa/reset', method: 'POST', body}),
         }),
         confirmFactor: build.mutation<null, string>({
             query: code => ({url: '/me/2fa/confirm', method: 'POST', body: {code}}),
-            invalidatesTags,
+            invalidatesTags: ['Devices'],
         }),
         signOutEverywhere: build.mutation<null, void>({query: () => ({url: '/auth/logout-all', method: 'POST'})}),
     }),

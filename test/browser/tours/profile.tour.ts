@@ -5,7 +5,7 @@ import {tour} from '../support/tour';
 tour('profile', async ({page, phone, texts, stop}) => {
     await phone.openAs(HELENA);
     await page.getByRole('tab', {name: texts.tabs.MyArea}).click();
-    await page.getByRole('button', {name: texts.privacyPolicy.title}).scrollIntoViewIfNeeded();
+    await phone.text(new RegExp(texts.common.version(''))).scrollIntoViewIfNeeded();
     await stop('my-area-end');
 
     await page.getByRole('button', {name: HELENA.name}).click();

@@ -2,7 +2,6 @@ import {type ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {areSameTerms, type Grant, GRANT_FUNCTIONS, type GrantFunction} from '../../../../domain/grants';
 import {Button} from '../../../components/Button';
-import {ButtonRow} from '../../../components/ButtonRow';
 import {FailureBanner} from '../../../components/forms/FailureBanner';
 import {Icon} from '../../../components/Icon';
 import {OnlineButton} from '../../../components/OnlineButton';
@@ -11,6 +10,7 @@ import {Tag} from '../../../components/Tag';
 import {Touchable} from '../../../components/Touchable';
 import {useOnline} from '../../../hooks/useOnline';
 import {useTexts} from '../../../hooks/useTexts';
+import {layout} from '../../../styles/layout';
 import {FunctionSwitch} from './FunctionSwitch';
 import {PersonRow, RELATION_TONES} from './PersonRow';
 import {type OnSaved, useGrantChange} from './useGrantChange';
@@ -46,7 +46,7 @@ export function GrantCard({grant, startsOpen, onSaved}: GrantCardProps): ReactEl
                     grant={grant}
                     subtitle={isOpen ? profile.registrationOf(grant.registration) : undefined}
                     trailing={tag}
-                    accessory={<Icon name={isOpen ? 'chevron-up' : 'chevron-down'} color="outline" />}
+                    accessory={!isOpen && <Icon name="chevron-down" color="outline" />}
                 />
             </Touchable>
             {isOpen &&
@@ -56,19 +56,24 @@ export function GrantCard({grant, startsOpen, onSaved}: GrantCardProps): ReactEl
             {isOpen && (
                 <View style={styles.actions}>
                     <FailureBanner error={refusal} onRetry={() => confirm(terms)} />
-                    <ButtonRow>
+                    <View style={layout.spread}>
                         <Button
                             kind="danger"
                             label={texts.revoke}
                             disabled={!online}
                             onPress={() => confirm({relation, functions: []})}
                         />
-                        <OnlineButton label={common.save} disabled={isSaved} onPress={() => confirm(terms)} />
-                    </ButtonRow>
+                        <View style={styles.save}>
+                            <OnlineButton label={common.save} disabled={isSaved} onPress={() => confirm(terms)} />
+                        </View>
+                    </View>
                 </View>
             )}
         </RowGroup>
     );
 }
 
-const styles = StyleSheet.create({actions: {gap: 10, paddingHorizontal: 14, paddingVertical: 10}});
+const styles = StyleSheet.create({
+    actions: {gap: 10, paddingHorizontal: 14, paddingVertical: 10},
+    save: {minWidth: 120},
+});
