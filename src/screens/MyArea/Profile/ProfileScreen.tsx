@@ -1,13 +1,14 @@
 import type {ReactElement} from 'react';
 import {maskIdentifier} from '../../../../domain/identifiers';
-import {Button} from '../../../components/Button';
 import {FactRow} from '../../../components/FactRow';
+import {OnlineButton} from '../../../components/OnlineButton';
 import {QueryPage} from '../../../components/queries/QueryPage';
 import {RowGroup} from '../../../components/RowGroup';
 import {useTexts} from '../../../hooks/useTexts';
 import {useNavigation} from '../../../navigation/useNavigation';
 import {useProfileQuery} from '../../../store/endpoints/profile';
 import {PersonCard} from '../PersonCard';
+import {PendingUpdateNotice} from '../RegistrationUpdate/PendingUpdateNotice';
 import {Contacts} from './Contacts';
 import {Farms} from './Farms';
 
@@ -16,10 +17,10 @@ export function ProfileScreen(): ReactElement {
     const navigation = useNavigation();
     const query = useProfileQuery();
     const updateButton = query.currentData && (
-        <Button
+        <OnlineButton
             icon="account-edit-outline"
             label={texts.update}
-            onPress={() => navigation.openLink('update-requests')}
+            onPress={() => navigation.openModal('MyArea/RegistrationUpdate/Form')}
         />
     );
 
@@ -35,6 +36,7 @@ export function ProfileScreen(): ReactElement {
                             value={maskIdentifier(profile.taxIdType, profile.taxId)}
                         />
                     </RowGroup>
+                    <PendingUpdateNotice />
                     <Contacts profile={profile} />
                     <Farms farms={profile.farms} />
                 </>
