@@ -4,7 +4,7 @@ import {listOf} from '../../../domain/lists';
 import type {Context} from '../../context';
 import {found} from '../../http/errors';
 import {type Route, staffRoute} from '../../http/route';
-import {codeParamsSchema} from '../../http/staffRecords';
+import {codeParamsSchema, filledText} from '../../http/staffRecords';
 import {fundPurposeQueries} from './queries';
 
 export function fundPurposeStaffRoutes(context: Context): Route[] {
@@ -23,7 +23,7 @@ export function fundPurposeStaffRoutes(context: Context): Route[] {
             path: '/admin/fund-purposes/:code',
             summary: 'Add or reword a purpose',
             params: codeParamsSchema,
-            body: z.object({label: z.string().trim().min(1).max(100)}),
+            body: z.object({label: filledText(100)}),
             reply: fundPurposeSchema,
             handle({params, body}) {
                 const purpose = {code: params.code, label: body.label};

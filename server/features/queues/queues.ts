@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {Refusal} from '../../http/errors';
 import {sequenceQuerySchema} from '../../http/paging';
+import {optionalText} from '../../http/staffRecords';
 
 const MAX_NOTE_LENGTH = 500;
 
@@ -17,12 +18,7 @@ export function checkMove<Status extends string>(moves: Moves<Status>, from: Sta
 export const queuedMemberSchema = z.object({registration: z.string(), name: z.string()});
 
 /** A note explains one move, so a move without one leaves the record with none. */
-const staffNoteSchema = z
-    .string()
-    .trim()
-    .max(MAX_NOTE_LENGTH)
-    .nullish()
-    .transform(note => note || null);
+const staffNoteSchema = optionalText(MAX_NOTE_LENGTH);
 
 /** The body with which staff move a record on. */
 export function moveSchema<Status extends z.ZodType>(
