@@ -11,7 +11,11 @@ test('the holder is told what they now share', async () => {
     await grant(otto, ['statement', 'harvest_loads']);
 
     expect(await notificationsOf(helena)).toMatchObject([
-        {title: 'Otto K. has access to your account', body: 'You now share harvest loads and statement.', link: 'access'},
+        {
+            title: 'Otto K. has access to your account',
+            body: 'You now share harvest loads and statement.',
+            link: 'access',
+        },
     ]);
 });
 
@@ -22,7 +26,7 @@ test('the person given access is told in their own language', async () => {
     await grant(marta, ['statement', 'fund_request']);
 
     expect(await notificationsOf(marta)).toMatchObject([
-        {body: 'Helena Kruger agora compartilha extrato e pedidos de recursos com você.', link: 'access'},
+        {body: 'Helena Kruger agora compartilha extrato e solicitações de recursos com você.', link: 'access'},
     ]);
 });
 

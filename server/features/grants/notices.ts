@@ -4,7 +4,7 @@ import type {Notice} from '../notifications/notifier';
 
 const FUNCTION_NAMES: Record<Language, Record<GrantFunction, string>> = {
     en: {harvest_loads: 'harvest loads', statement: 'statement', fund_request: 'fund requests'},
-    pt: {harvest_loads: 'cargas da safra', statement: 'extrato', fund_request: 'pedidos de recursos'},
+    pt: {harvest_loads: 'cargas da safra', statement: 'extrato', fund_request: 'solicitações de recursos'},
 };
 
 function listed(functions: GrantFunction[], language: Language): string {

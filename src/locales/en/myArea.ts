@@ -7,14 +7,9 @@ export const profile = {
     kinds: {individual: 'Individual member', company: 'Company member'},
     taxIds: {individual: 'Individual number', company: 'Company number'},
     contacts: 'Contacts',
-    phone: 'Phone',
-    email: 'E-mail',
-    address: 'Address',
-    notGiven: 'Not given',
     farms: 'Farms',
     totalArea: (hectares: string): string => `${hectares} ha in all`,
     noFarms: {title: 'No farms on record', subtitle: 'The cooperative adds them to your registration.'},
-    update: 'Update contacts',
 };
 
 export const privacyPolicy = {

@@ -9,7 +9,7 @@ export const grants: typeof en.grants = {
     explanation: 'Escolha o que cada pessoa pode fazer por você. Para salvar, pedimos seu código de 6 dígitos.',
     none: {
         title: 'Só você vê a sua conta',
-        hint: 'Deixe um familiar acompanhar suas cargas, ou um representante ver o extrato e pedir recursos.',
+        hint: 'Deixe um familiar acompanhar suas cargas, ou um representante ver o extrato e solicitar recursos.',
     },
     add: 'Incluir',
     addPerson: 'Incluir pessoa',
@@ -26,9 +26,9 @@ export const grants: typeof en.grants = {
         },
         statement: {name: 'Extrato', permission: 'Ver meu extrato', reach: 'Saldo e lançamentos. Não transfere.'},
         fund_request: {
-            name: 'Pedidos de recursos',
-            permission: 'Pedir recursos por mim',
-            reach: 'Você recebe um aviso a cada pedido',
+            name: 'Solicitações de recursos',
+            permission: 'Solicitar recursos por mim',
+            reach: 'Você recebe um aviso a cada solicitação',
         },
     },
     sharing: (name, functions) => ({

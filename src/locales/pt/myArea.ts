@@ -9,14 +9,9 @@ export const profile: typeof en.profile = {
     kinds: {individual: 'Pessoa física', company: 'Pessoa jurídica'},
     taxIds: {individual: 'CPF', company: 'CNPJ'},
     contacts: 'Contatos',
-    phone: 'Telefone',
-    email: 'E-mail',
-    address: 'Endereço',
-    notGiven: 'Não informado',
     farms: 'Propriedades',
     totalArea: hectares => `${hectares} ha no total`,
     noFarms: {title: 'Nenhuma propriedade cadastrada', subtitle: 'É a cooperativa que as inclui na sua matrícula.'},
-    update: 'Atualizar contatos',
 };
 
 export const privacyPolicy: typeof en.privacyPolicy = {

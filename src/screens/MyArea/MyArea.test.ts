@@ -68,6 +68,15 @@ describe('the profile', () => {
         expect(visible().getAllByText('Not given')).toHaveLength(2);
     });
 
+    test('opens the form that asks for an update', async () => {
+        await phoneAtMyArea({email: 'helena@example.com'});
+        await tap('Helena Kruger');
+
+        await tap('Edit my details');
+
+        expect(visible().getByLabelText('E-mail')).toHaveDisplayValue('helena@example.com');
+    });
+
     test('adds up the farms’ areas', async () => {
         const phone = await newPhone();
         addFarm(phone.cooperative, phone.member, {areaHa: 1312.5});

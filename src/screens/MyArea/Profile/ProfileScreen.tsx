@@ -13,13 +13,13 @@ import {Contacts} from './Contacts';
 import {Farms} from './Farms';
 
 export function ProfileScreen(): ReactElement {
-    const texts = useTexts().profile;
+    const {profile: texts, updateRequests} = useTexts();
     const navigation = useNavigation();
     const query = useProfileQuery();
     const updateButton = query.currentData && (
         <OnlineButton
             icon="account-edit-outline"
-            label={texts.update}
+            label={updateRequests.formTitle}
             onPress={() => navigation.openModal('MyArea/RegistrationUpdate/Form')}
         />
     );
