@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {instantSchema} from '../../../domain/dates';
 import {articleSchema} from '../../../domain/news';
+import {filledText} from '../../http/staffRecords';
 
 const MAX_TITLE_LENGTH = 200;
 const MAX_BODY_LENGTH = 20_000;
@@ -9,8 +10,8 @@ export const staffArticleSchema = articleSchema.extend({code: z.string()});
 export type StaffArticle = z.infer<typeof staffArticleSchema>;
 
 export const articleFieldsSchema = z.object({
-    title: z.string().trim().min(1).max(MAX_TITLE_LENGTH),
-    body: z.string().trim().min(1).max(MAX_BODY_LENGTH),
+    title: filledText(MAX_TITLE_LENGTH),
+    body: filledText(MAX_BODY_LENGTH),
     publishedAt: instantSchema.optional(),
 });
 export type ArticleFields = z.infer<typeof articleFieldsSchema>;

@@ -1,11 +1,9 @@
-import {z} from 'zod';
 import {pageOf} from '../../../domain/lists';
 import type {Context} from '../../context';
 import {type Route, staffRoute} from '../../http/route';
+import {codeParamsSchema} from '../../http/staffRecords';
 import {newsQueries} from './queries';
 import {articleFieldsSchema, newsQuerySchema, staffArticleSchema} from './schemas';
-
-const codeParamsSchema = z.object({code: z.string().regex(/^[\w.-]{1,64}$/)});
 
 export function newsStaffRoutes(context: Context): Route[] {
     const news = newsQueries(context);
