@@ -1,18 +1,17 @@
 import type {ReactElement} from 'react';
-import {bagsIn} from '../../../../domain/grainStock';
 import {toThousandths} from '../../../../domain/quantities';
 import {Caption} from '../../../components/Caption';
 import {IconTile} from '../../../components/IconTile';
 import {QueryList} from '../../../components/queries/QueryList';
 import {Row} from '../../../components/Row';
 import {Text} from '../../../components/Text';
-import {useFormats} from '../../../hooks/useFormats';
 import {useTexts} from '../../../hooks/useTexts';
 import {useGrainForSaleQuery} from '../../../store/endpoints/grainStock';
+import {useGrainWording} from '../../Operational/GrainStock/useGrainWording';
 
 export function GrainForSaleSegment(): ReactElement {
     const texts = useTexts().grainForSale;
-    const formats = useFormats();
+    const wording = useGrainWording();
     const grain = useGrainForSaleQuery();
 
     return (
@@ -25,10 +24,10 @@ export function GrainForSaleSegment(): ReactElement {
                 <Row
                     leading={<IconTile icon="barley" tone={owner === 'member' ? 'primary' : 'warning'} />}
                     title={product}
-                    subtitle={formats.quantity(bagsIn(toThousandths(tonnes)), 'bag')}
+                    subtitle={wording.bags(toThousandths(tonnes))}
                     trailing={
                         <>
-                            <Text variant="section">{formats.quantity(tonnes, 't')}</Text>
+                            <Text variant="section">{wording.tonnes(toThousandths(tonnes))} t</Text>
                             <Caption>{texts.available}</Caption>
                         </>
                     }
