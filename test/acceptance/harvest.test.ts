@@ -15,7 +15,7 @@ describe('acceptance check 7', () => {
         await tap('Soybean · 48190');
 
         expect(visible().getByText('18,000 kg')).toBeOnTheScreen();
-        expect(visible().getByText('17,280 kg · 288 bags of 60 kg')).toBeOnTheScreen();
+        expect(visible().getByText('17,280 kg')).toBeOnTheScreen();
     });
 });
 

@@ -10,10 +10,9 @@ export const tickets = {
         title: 'No tickets in this harvest year',
         hint: 'A ticket appears here when your load arrives at a reception unit.',
     },
-    delivered: 'Delivered, after discounts',
-    count: 'Tickets',
+    adjustedTotal: 'Total adjusted net',
+    count: (count: string): string => `${count} ${count === '1' ? 'ticket' : 'tickets'}`,
     onlyLatestSaved: 'Only your latest tickets are saved on this phone.',
-    ofBagSize: (bags: string, size: string): string => `${bags} of ${size}`,
     statuses: {
         in_queue: 'In queue',
         sampling: 'Sampling',
@@ -36,7 +35,7 @@ export const ticket = {
         `${points} ${points === '1' ? 'point' : 'points'} over ${limit}%`,
     shareOfNet: (share: string): string => `${share}% of net`,
     withinLimit: (limit: string): string => `No discount up to ${limit}%`,
-    rounding: 'Only the adjusted weight is rounded, so a discount may be up to 1 kg from your own sum.',
+    rounding: 'The weight is rounded once, at the end, so a line may differ from your own sum by up to 1 kg.',
     waitingFor: {
         sample: 'Waiting for the sample',
         gross: 'Waiting for the loaded weight',

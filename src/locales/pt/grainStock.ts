@@ -6,6 +6,7 @@ export const grainStock: typeof en.grainStock = {
     keywords: 'silo armazém depósito saldo a fixar toneladas sacas soja milho trigo cevada produção',
     none: {title: 'Nenhum grão armazenado', hint: 'Seus grãos aparecem aqui quando a cooperativa registra o depósito.'},
     totalStored: 'Total armazenado',
+    ofBagSize: (bags, size) => `${bags} de ${size}`,
     harvest: year => `Safra ${year}`,
     forSale: quantity => `${quantity} para venda`,
     notForSale: 'Nada para venda',

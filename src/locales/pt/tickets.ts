@@ -11,10 +11,9 @@ export const tickets: typeof en.tickets = {
         title: 'Nenhum romaneio nesta safra',
         hint: 'O romaneio aparece aqui quando sua carga chega a uma unidade de recebimento.',
     },
-    delivered: 'Entregue, após os descontos',
-    count: 'Romaneios',
+    adjustedTotal: 'Total líquido final',
+    count: count => `${count} ${count === '1' ? 'romaneio' : 'romaneios'}`,
     onlyLatestSaved: 'Só os romaneios mais recentes ficam salvos neste celular.',
-    ofBagSize: (bags, size) => `${bags} de ${size}`,
     statuses: {
         in_queue: 'Na fila',
         sampling: 'Classificação',

@@ -1,18 +1,18 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import type {GrainStock} from '../../../../domain/grainStock';
+import {bagsIn, type GrainStock} from '../../../../domain/grainStock';
 import {sumOfQuantities, toThousandths} from '../../../../domain/quantities';
 import {harvestYearLabel} from '../../../../domain/tickets';
 import {Caption} from '../../../components/Caption';
 import {Card} from '../../../components/Card';
-import {Figure} from '../../../components/Figure';
 import {IconTile} from '../../../components/IconTile';
 import {QueryList} from '../../../components/queries/QueryList';
 import {Row} from '../../../components/Row';
+import {Text} from '../../../components/Text';
 import {useFormats} from '../../../hooks/useFormats';
 import {useTexts} from '../../../hooks/useTexts';
 import {useGrainStockQuery} from '../../../store/endpoints/grainStock';
-import {useGrainWording} from './useGrainWording';
+import {WeightFigure} from './WeightFigure';
 
 export function GrainStockScreen(): ReactElement {
     const texts = useTexts().grainStock;
@@ -33,16 +33,13 @@ export function GrainStockScreen(): ReactElement {
 
 function TotalStored({stocks}: {stocks: GrainStock[]}): ReactElement {
     const texts = useTexts().grainStock;
-    const formats = useFormats();
-    const wording = useGrainWording();
     const tonnes = sumOfQuantities(stocks.map(stock => stock.tonnes));
 
     return (
         <Card>
             <View accessible>
                 <Caption>{texts.totalStored}</Caption>
-                <Figure value={formats.number(tonnes)} suffix="t" />
-                <Caption>{wording.bagsOfSize(toThousandths(tonnes))}</Caption>
+                <WeightFigure kilograms={toThousandths(tonnes)} shownIn="t" />
             </View>
         </Card>
     );
@@ -51,7 +48,6 @@ function TotalStored({stocks}: {stocks: GrainStock[]}): ReactElement {
 function StockRow({stock: {product, tonnes, forSaleTonnes}}: {stock: GrainStock}): ReactElement {
     const texts = useTexts().grainStock;
     const formats = useFormats();
-    const wording = useGrainWording();
 
     return (
         <Row
@@ -60,8 +56,8 @@ function StockRow({stock: {product, tonnes, forSaleTonnes}}: {stock: GrainStock}
             subtitle={forSaleTonnes > 0 ? texts.forSale(formats.quantity(forSaleTonnes, 't')) : texts.notForSale}
             trailing={
                 <>
-                    <Figure variant="title" value={formats.number(tonnes)} suffix="t" />
-                    <Caption>{wording.bags(toThousandths(tonnes))}</Caption>
+                    <Text variant="section">{formats.quantity(tonnes, 't')}</Text>
+                    <Caption>{formats.quantity(bagsIn(toThousandths(tonnes)), 'bag')}</Caption>
                 </>
             }
         />

@@ -1,17 +1,16 @@
 import {DateTime} from 'luxon';
 import type {ReactElement} from 'react';
+import {bagsIn} from '../../../../domain/grainStock';
 import {Caption} from '../../../components/Caption';
 import {Row} from '../../../components/Row';
 import {Text} from '../../../components/Text';
 import {useFormats} from '../../../hooks/useFormats';
 import {useNavigation} from '../../../navigation/useNavigation';
-import {useGrainWording} from '../GrainStock/useGrainWording';
 import {LoadTag} from './LoadProgress';
 import type {ListedTicket} from './TicketScreen';
 
 export function TicketRow({ticket, asOf}: ListedTicket): ReactElement {
     const formats = useFormats();
-    const wording = useGrainWording();
     const navigation = useNavigation();
     const {product, number, date, unitName, adjustedNetKg, loadStatus} = ticket;
 
@@ -23,7 +22,7 @@ export function TicketRow({ticket, asOf}: ListedTicket): ReactElement {
                 loadStatus === 'closed' && adjustedNetKg !== null ? (
                     <>
                         <Text variant="strong">{formats.quantity(adjustedNetKg, 'kg')}</Text>
-                        <Caption>{wording.bags(adjustedNetKg)}</Caption>
+                        <Caption>{formats.quantity(bagsIn(adjustedNetKg), 'bag')}</Caption>
                     </>
                 ) : (
                     <LoadTag status={loadStatus} />

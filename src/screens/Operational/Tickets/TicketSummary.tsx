@@ -5,19 +5,17 @@ import {harvestYearLabel, type Ticket} from '../../../../domain/tickets';
 import {awaitedForAdjustment} from '../../../../domain/weights';
 import {Caption} from '../../../components/Caption';
 import {Card} from '../../../components/Card';
-import {Figure} from '../../../components/Figure';
 import {Text} from '../../../components/Text';
 import {useFormats} from '../../../hooks/useFormats';
 import {useTexts} from '../../../hooks/useTexts';
 import {layout} from '../../../styles/layout';
-import {useGrainWording} from '../GrainStock/useGrainWording';
+import {WeightFigure} from '../GrainStock/WeightFigure';
 import {LoadProgress, LoadTag} from './LoadProgress';
 import {useAwaitedText} from './useAwaitedText';
 
 export function TicketSummary({ticket}: {ticket: Ticket}): ReactElement {
     const texts = useTexts().ticket;
     const formats = useFormats();
-    const wording = useGrainWording();
     const awaitedText = useAwaitedText(ticket);
     const {product, harvestYear, date, adjustedNetKg, loadStatus} = ticket;
 
@@ -31,10 +29,7 @@ export function TicketSummary({ticket}: {ticket: Ticket}): ReactElement {
                 {adjustedNetKg === null ? (
                     <Text variant="title">{awaitedText(awaitedForAdjustment(ticket))}</Text>
                 ) : (
-                    <Figure
-                        value={formats.number(adjustedNetKg)}
-                        suffix={`kg · ${wording.bagsOfSize(adjustedNetKg)}`}
-                    />
+                    <WeightFigure kilograms={adjustedNetKg} shownIn="kg" />
                 )}
             </View>
             {loadStatus !== 'closed' && <LoadProgress status={loadStatus} />}

@@ -3,29 +3,32 @@ import {View} from 'react-native';
 import type {TicketTotals} from '../../../../domain/tickets';
 import {Caption} from '../../../components/Caption';
 import {Card} from '../../../components/Card';
-import {Figure} from '../../../components/Figure';
+import {Tag} from '../../../components/Tag';
 import {useFormats} from '../../../hooks/useFormats';
 import {useTexts} from '../../../hooks/useTexts';
 import {layout} from '../../../styles/layout';
-import {useGrainWording} from '../GrainStock/useGrainWording';
-import {Tally} from './Tally';
+import {WeightFigure} from '../GrainStock/WeightFigure';
 
 export function TotalsCard({totals: {tickets, adjustedNetKg, discountKg}}: {totals: TicketTotals}): ReactElement {
     const texts = useTexts();
     const formats = useFormats();
-    const wording = useGrainWording();
 
     return (
         <Card>
             <View accessible>
-                <Caption>{texts.tickets.delivered}</Caption>
-                <Figure value={wording.tonnes(adjustedNetKg)} suffix="t" />
-                <Caption>{wording.bagsOfSize(adjustedNetKg)}</Caption>
+                <View style={layout.spread}>
+                    <Caption>{texts.tickets.adjustedTotal}</Caption>
+                    <Tag tone="neutral" label={texts.tickets.count(formats.number(tickets))} />
+                </View>
+                <WeightFigure kilograms={adjustedNetKg} shownIn="kg" />
             </View>
             <View style={layout.spread}>
-                <Tally label={texts.tickets.count} value={formats.number(tickets)} />
-                <Tally label={texts.ticket.net} value={wording.tonnes(adjustedNetKg + discountKg)} suffix="t" />
-                <Tally label={texts.ticket.discounts} value={wording.tonnes(discountKg)} suffix="t" />
+                <Caption>
+                    {texts.ticket.net} {formats.quantity(adjustedNetKg + discountKg, 'kg')}
+                </Caption>
+                <Caption>
+                    {texts.ticket.discounts} {formats.quantity(discountKg, 'kg')}
+                </Caption>
             </View>
         </Card>
     );

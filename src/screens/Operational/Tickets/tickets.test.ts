@@ -25,7 +25,7 @@ describe('the list', () => {
         await launchAt(await phoneWithTickets(THREE_CROPS), 'Delivery tickets');
 
         expect(listed()).toEqual(['Wheat · 2', 'Soybean · 1']);
-        expect(visible().getByText('34.56 t')).toBeOnTheScreen();
+        expect(visible().getByText('34,560 kg')).toBeOnTheScreen();
     });
 
     test('can be filtered by harvest year', async () => {
@@ -106,7 +106,7 @@ describe('after a cold start with no signal', () => {
 
         await tap('Wheat · 2');
 
-        expect(visible().getByText('17,280 kg · 288 bags of 60 kg')).toBeOnTheScreen();
+        expect(visible().getByText('17,280 kg')).toBeOnTheScreen();
         expect(visible().getByText(/as of today/)).toBeOnTheScreen();
     });
 
@@ -116,7 +116,7 @@ describe('after a cold start with no signal', () => {
         await changeFilter('All products', 'Wheat');
 
         expect(listed()).toEqual(['Wheat · 2']);
-        expect(visible().getByText('17.28 t')).toBeOnTheScreen();
+        expect(visible().getByText('1 ticket')).toBeOnTheScreen();
     });
 
     test('a harvest year that is not saved does not pass for an empty one', async () => {
