@@ -1,6 +1,6 @@
 import type {DateTime} from 'luxon';
 import type {Cooperative} from './cooperative';
-import {harvestYearOf} from './grainStock';
+import {BARLEY, CORN, harvestYearOf, SOYBEAN, WHEAT} from './grains';
 import {COMPANY, HELENA, OTTO} from './people';
 import {on, type Timeline} from './timeline';
 import {RIO_BONITO, SERRA_ALTA} from './units';
@@ -16,15 +16,15 @@ const FIRST_NUMBER = 47_101;
 
 /** Oldest first. Each day of a delivery brings a load at every time of `ARRIVALS`. */
 const PAST_DELIVERIES = [
-    {owner: HELENA, unit: SERRA_ALTA, product: 'Soybean', daysAgo: 680, days: 5},
-    {owner: HELENA, unit: SERRA_ALTA, product: 'Soybean', daysAgo: 320, days: 7},
-    {owner: HELENA, unit: RIO_BONITO, product: 'Corn', daysAgo: 290, days: 4},
-    {owner: COMPANY, unit: RIO_BONITO, product: 'Corn', daysAgo: 285, days: 8},
-    {owner: HELENA, unit: SERRA_ALTA, product: 'Barley', daysAgo: 70, days: 4},
-    {owner: HELENA, unit: SERRA_ALTA, product: 'Wheat', daysAgo: 55, days: 7},
-    {owner: HELENA, unit: SERRA_ALTA, product: 'Soybean', daysAgo: 13, days: 6},
-    {owner: OTTO, unit: SERRA_ALTA, product: 'Soybean', daysAgo: 10, days: 2},
-    {owner: COMPANY, unit: RIO_BONITO, product: 'Soybean', daysAgo: 6, days: 6},
+    {owner: HELENA, unit: SERRA_ALTA, product: SOYBEAN, daysAgo: 680, days: 5},
+    {owner: HELENA, unit: SERRA_ALTA, product: SOYBEAN, daysAgo: 320, days: 7},
+    {owner: HELENA, unit: RIO_BONITO, product: CORN, daysAgo: 290, days: 4},
+    {owner: COMPANY, unit: RIO_BONITO, product: CORN, daysAgo: 285, days: 8},
+    {owner: HELENA, unit: SERRA_ALTA, product: BARLEY, daysAgo: 70, days: 4},
+    {owner: HELENA, unit: SERRA_ALTA, product: WHEAT, daysAgo: 55, days: 7},
+    {owner: HELENA, unit: SERRA_ALTA, product: SOYBEAN, daysAgo: 13, days: 6},
+    {owner: OTTO, unit: SERRA_ALTA, product: SOYBEAN, daysAgo: 10, days: 2},
+    {owner: COMPANY, unit: RIO_BONITO, product: SOYBEAN, daysAgo: 6, days: 6},
 ];
 
 const UNMEASURED = {gross_kg: null, tare_kg: null, moisture_pct: null, impurity_pct: null};
@@ -50,7 +50,7 @@ const TODAYS_LOADS = [
     },
 ];
 
-export function tickets({importRows}: Cooperative, {at, now, day}: Timeline): void {
+export function tickets({importRows, language}: Cooperative, {at, now, day}: Timeline): void {
     function arrivalsOver(daysAgo: number, days: number): DateTime[] {
         const dates = Array.from({length: days}, (_, index) => day(index - daysAgo));
         return dates.flatMap(date => ARRIVALS.map(time => on(date, time)));
@@ -64,7 +64,7 @@ export function tickets({importRows}: Cooperative, {at, now, day}: Timeline): vo
         harvest_year: harvestYearOf(arrival),
         number: FIRST_NUMBER + index,
         registration: owner.registration,
-        product,
+        product: product[language],
         date: arrival.toISO(),
         plate: inTurn(PLATES, index),
         gross_kg: inTurn(GROSS_KG, index),
@@ -77,7 +77,7 @@ export function tickets({importRows}: Cooperative, {at, now, day}: Timeline): vo
         unit_code: SERRA_ALTA.code,
         harvest_year: harvestYearOf(now),
         registration: owner.registration,
-        product: 'Soybean',
+        product: SOYBEAN[language],
         date: now.minus({minutes: minutesAgo}).toISO(),
         ...cells,
         ...measured,

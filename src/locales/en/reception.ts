@@ -3,7 +3,7 @@ export const reception = {
     hint: 'Your loads and your family’s',
     keywords: 'loads truck lorry queue line unloading sampling weighing scale family group nearest unit silo grain',
     familyGroup: 'Family group',
-    sharedByNobody: 'Nobody shares their loads with you',
+    sharedByNobody: 'Nobody shares loads with you',
     sharedByOne: (name: string): string => `${name} shares loads with you`,
     sharedByMany: (count: number): string => `${count} members share loads with you`,
     member: 'Member',

@@ -1,3 +1,4 @@
+import {WHEAT} from '../../../dev/sample/grains';
 import {HELENA} from '../../../dev/sample/people';
 import {tour} from '../support/tour';
 
@@ -22,7 +23,7 @@ tour('reception', async ({page, phone, texts, stop}) => {
     await stop('reception-units-no-location');
 });
 
-tour('tickets and grain stock', async ({page, phone, texts, stop}) => {
+tour('tickets and grain stock', async ({page, phone, server, texts, stop}) => {
     const tap = name => page.getByRole('button', {name}).first().click();
     const choose = name => page.getByRole('radio', {name}).click();
 
@@ -37,7 +38,7 @@ tour('tickets and grain stock', async ({page, phone, texts, stop}) => {
     await tap('2026/27');
     await choose('2024/25');
     await tap(texts.tickets.allProducts);
-    await choose('Wheat');
+    await choose(WHEAT[server.cooperative.language]);
     await stop('tickets-empty');
     await tap(texts.common.back);
 

@@ -93,7 +93,7 @@ describe('Family group', () => {
 
         await pullToRefresh();
 
-        expect(visible().getByText('Nobody shares their loads with you')).toBeOnTheScreen();
+        expect(visible().getByText('Nobody shares loads with you')).toBeOnTheScreen();
         expect(visible().getByText('Soybean · 48190')).toBeOnTheScreen();
     });
 
