@@ -1,6 +1,6 @@
 import {z} from 'zod';
-import {instantSchema} from './dates';
 import {amountCentsSchema} from './money';
+import {memberRequestSchema, referenceSchema} from './requests';
 import {codeSchema} from './signIn';
 
 export const MAX_NOTE_LENGTH = 140;
@@ -19,7 +19,7 @@ export function accountName({label, lastDigits}: Pick<BankAccount, 'label' | 'la
 }
 
 export const transferDraftSchema = z.object({
-    bankAccountId: z.uuid(),
+    bankAccountId: referenceSchema,
     amountCents: amountCentsSchema,
     note: z
         .string()
@@ -43,8 +43,7 @@ export function draftWithin(availableCents: number): typeof transferDraftSchema 
 export const transferStatusSchema = z.enum(['pending', 'done', 'rejected']);
 export type TransferStatus = z.infer<typeof transferStatusSchema>;
 
-export const transferSchema = z.object({
-    id: z.string(),
+export const transferSchema = memberRequestSchema.extend({
     /** What the member quotes to staff: `5F2C-91AB`. */
     receiptCode: z.string(),
     destAccount: z.string(),
@@ -52,8 +51,5 @@ export const transferSchema = z.object({
     amountCents: z.int(),
     note: z.string().nullable(),
     status: transferStatusSchema,
-    staffNote: z.string().nullable(),
-    createdAt: instantSchema,
-    answeredAt: instantSchema.nullable(),
 });
 export type Transfer = z.infer<typeof transferSchema>;

@@ -71,9 +71,9 @@ CREATE TABLE transfers (
     -- That of the ledger entry that paid it.
     reference TEXT,
     created_at INTEGER NOT NULL,
-    answered_at INTEGER,
+    status_changed_at INTEGER,
     CHECK ((status = 'done') = (reference IS NOT NULL)),
-    CHECK ((status = 'pending') = (answered_at IS NULL)),
+    CHECK ((status = 'pending') = (status_changed_at IS NULL)),
     UNIQUE (member_id, reference),
     FOREIGN KEY (member_id, reference) REFERENCES ledger_entries (member_id, reference)
 ) STRICT;

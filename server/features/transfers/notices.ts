@@ -1,41 +1,28 @@
 import {FORMATS} from '../../../domain/formats';
 import type {Transfer} from '../../../domain/transfers';
 import type {Notice} from '../notifications/notifier';
+import {moveNotice} from '../queues/moveNotice';
 
 export function doneNotice({id, amountCents, destAccount, staffNote}: Transfer): Notice {
-    return {
+    return moveNotice({
         link: `transfers/${id}`,
-        en: {
-            title: 'Transfer completed',
-            body: withNote(`${FORMATS.en.money(amountCents)} was sent to ${destAccount}.`, staffNote),
+        title: {en: 'Transfer completed', pt: 'Transferência concluída'},
+        subject: {
+            en: `${FORMATS.en.money(amountCents)} was sent to ${destAccount}.`,
+            pt: `Enviamos ${FORMATS.pt.money(amountCents)} para ${destAccount}.`,
         },
-        pt: {
-            title: 'Transferência concluída',
-            body: withNote(`Enviamos ${FORMATS.pt.money(amountCents)} para ${destAccount}.`, staffNote),
-        },
-    };
+        staffNote,
+    });
 }
 
 export function rejectedNotice({id, amountCents, destAccount, staffNote}: Transfer): Notice {
-    return {
+    return moveNotice({
         link: `transfers/${id}`,
-        en: {
-            title: 'Transfer rejected',
-            body: withNote(
-                `${FORMATS.en.money(amountCents)} was not sent to ${destAccount}, and is available again.`,
-                staffNote,
-            ),
+        title: {en: 'Transfer rejected', pt: 'Transferência recusada'},
+        subject: {
+            en: `${FORMATS.en.money(amountCents)} was not sent to ${destAccount}, and is available again.`,
+            pt: `Não enviamos ${FORMATS.pt.money(amountCents)} para ${destAccount}. O valor voltou a ficar disponível.`,
         },
-        pt: {
-            title: 'Transferência recusada',
-            body: withNote(
-                `Não enviamos ${FORMATS.pt.money(amountCents)} para ${destAccount}. O valor voltou a ficar disponível.`,
-                staffNote,
-            ),
-        },
-    };
-}
-
-function withNote(sentence: string, staffNote: string | null): string {
-    return staffNote ? `${sentence} ${staffNote}` : sentence;
+        staffNote,
+    });
 }

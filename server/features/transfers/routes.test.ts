@@ -16,7 +16,7 @@ test('a new transfer is pending, and names its destination by its last digits', 
         status: 'pending',
         staffNote: null,
         createdAt: '2027-01-07T12:00:30.000Z',
-        answeredAt: null,
+        statusChangedAt: null,
     });
 });
 

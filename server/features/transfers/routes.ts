@@ -1,4 +1,3 @@
-import {z} from 'zod';
 import {fieldCodesOf} from '../../../domain/errors';
 import {pageOf} from '../../../domain/lists';
 import {draftWithin, newTransferSchema, type TransferDraft, transferSchema} from '../../../domain/transfers';
@@ -8,6 +7,7 @@ import {sequenceQuerySchema, toPage} from '../../http/paging';
 import {idempotentRoute, memberRoute, type Route} from '../../http/route';
 import {bankAccountQueries, type BankAccountRow} from '../bankAccounts/queries';
 import {ledgerQueries} from '../ledger/queries';
+import {requestParamsSchema} from '../queues/requestRows';
 import {codeChecker} from '../secondFactor/codeChecker';
 import {transferQueries} from './queries';
 import {toTransfer} from './rows';
@@ -60,7 +60,7 @@ export function transferRoutes(context: Context): Route[] {
             method: 'get',
             path: '/transfers/:id',
             summary: "One of the member's transfers",
-            params: z.object({id: z.string().max(100)}),
+            params: requestParamsSchema,
             reply: transferSchema,
             handle: ({memberId, params}) => toTransfer(transfers.ofMember({memberId, id: params.id})),
         }),

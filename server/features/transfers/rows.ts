@@ -1,41 +1,34 @@
-import {toInstant} from '../../../domain/dates';
 import type {Language} from '../../../domain/languages';
-import {accountName, type Transfer} from '../../../domain/transfers';
+import {accountName, type Transfer, type TransferStatus} from '../../../domain/transfers';
 import {lastDigitsOf} from '../bankAccounts/queries';
+import {memberOf, type RequestRow, toMemberRequest} from '../queues/requestRows';
 import type {QueuedTransfer} from './schemas';
 
-export interface TransferRow extends Pick<Transfer, 'id' | 'bank' | 'amountCents' | 'note' | 'status' | 'staffNote'> {
-    sequence: number;
-    memberId: string;
-    registration: string;
-    memberName: string;
+export interface TransferRow extends RequestRow<TransferStatus> {
     language: Language;
     accountLabel: string;
+    bank: string;
     branch: string;
     accountNumber: string;
+    amountCents: number;
+    note: string | null;
     reference: string | null;
-    createdAt: number;
-    answeredAt: number | null;
 }
 
 export function toTransfer(row: TransferRow): Transfer {
     return {
-        id: row.id,
+        ...toMemberRequest(row),
         receiptCode: receiptCodeOf(row),
         destAccount: accountName({label: row.accountLabel, lastDigits: lastDigitsOf(row.accountNumber)}),
         bank: row.bank,
         amountCents: row.amountCents,
         note: row.note,
-        status: row.status,
-        staffNote: row.staffNote,
-        createdAt: toInstant(row.createdAt),
-        answeredAt: row.answeredAt === null ? null : toInstant(row.answeredAt),
     };
 }
 
 export function toQueuedTransfer(row: TransferRow): QueuedTransfer {
-    const {registration, memberName, branch, accountNumber, reference} = row;
-    return {...toTransfer(row), member: {registration, name: memberName}, branch, accountNumber, reference};
+    const {branch, accountNumber, reference} = row;
+    return {...toTransfer(row), member: memberOf(row), branch, accountNumber, reference};
 }
 
 export function receiptCodeOf({id}: TransferRow): string {

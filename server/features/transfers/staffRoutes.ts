@@ -1,10 +1,9 @@
-import {z} from 'zod';
 import {pageOf} from '../../../domain/lists';
 import {transferStatusSchema} from '../../../domain/transfers';
 import type {Context} from '../../context';
-import {toPage} from '../../http/paging';
 import {type Route, staffRoute} from '../../http/route';
 import {queueQuerySchema} from '../queues/queues';
+import {requestParamsSchema} from '../queues/requestRows';
 import {transferAnswering} from './answering';
 import {transferQueries} from './queries';
 import {toQueuedTransfer} from './rows';
@@ -21,13 +20,13 @@ export function transferStaffRoutes(context: Context): Route[] {
             summary: "Members' transfers, newest first, with the bank details to pay them to",
             query: queueQuerySchema(transferStatusSchema),
             reply: pageOf(queuedTransferSchema),
-            handle: ({query}) => toPage(transfers.queue(query), row => row.sequence, toQueuedTransfer),
+            handle: ({query}) => transfers.queue(query),
         }),
         staffRoute({
             method: 'patch',
             path: '/admin/transfers/:id',
             summary: 'Mark a transfer done, which posts its debit, or reject it',
-            params: z.object({id: z.string().max(100)}),
+            params: requestParamsSchema,
             body: answerSchema,
             reply: queuedTransferSchema,
             handle: ({params, body}) => toQueuedTransfer(answer(params.id, body)),

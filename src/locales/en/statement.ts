@@ -2,7 +2,7 @@ export const availableBalance = {
     title: 'Available balance',
     held: (amount: string, transfers: number): string =>
         transfers === 1 ? `${amount} held for a pending transfer` : `${amount} held for ${transfers} pending transfers`,
-    nothingHeld: 'In your account at the cooperative',
+    nothingHeld: 'Nothing held for transfers',
 };
 
 export const statement = {

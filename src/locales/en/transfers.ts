@@ -39,8 +39,10 @@ export const receipt = {
     reference: 'Reference',
     from: 'From',
     status: 'Status',
-    willTell: 'We will let you know when the cooperative completes it.',
-    availableAgain: 'The amount is available in your account again.',
-    staffNote: 'From the cooperative',
+    outlooks: {
+        pending: 'We will let you know when the cooperative completes it.',
+        done: 'The money was sent, and the debit is on your statement.',
+        rejected: 'The amount is available in your account again.',
+    },
     share: 'Share receipt',
 };

@@ -6,7 +6,7 @@ export const availableBalance: typeof en.availableBalance = {
         transfers === 1
             ? `Já descontada uma transferência pendente de ${amount}`
             : `Já descontadas ${transfers} transferências pendentes, que somam ${amount}`,
-    nothingHeld: 'Na sua conta na cooperativa',
+    nothingHeld: 'Nenhuma transferência pendente',
 };
 
 export const statement: typeof en.statement = {

@@ -45,8 +45,10 @@ export const receipt: typeof en.receipt = {
     reference: 'Protocolo',
     from: 'De',
     status: 'Situação',
-    willTell: 'Avisaremos quando a cooperativa concluir a transferência.',
-    availableAgain: 'O valor voltou a ficar disponível na sua conta.',
-    staffNote: 'Da cooperativa',
+    outlooks: {
+        pending: 'Avisaremos quando a cooperativa concluir a transferência.',
+        done: 'O dinheiro foi enviado, e o débito está no seu extrato.',
+        rejected: 'O valor voltou a ficar disponível na sua conta.',
+    },
     share: 'Compartilhar comprovante',
 };

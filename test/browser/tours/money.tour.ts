@@ -51,7 +51,7 @@ tour('transfers', async ({page, phone, server, texts, stop}) => {
     await amount.fill('20000000');
     await tap(texts.newTransfer.review);
     await stop('transfer-problems');
-    await page.getByRole('radio', {name: 'Farm account'}).click();
+    await page.getByRole('radio', {name: '4471'}).click();
     await amount.fill('480000');
     await page.getByLabel(texts.newTransfer.note).fill('Truck tyres');
     await stop('transfer-form');
@@ -64,6 +64,6 @@ tour('transfers', async ({page, phone, server, texts, stop}) => {
         .fill(new TOTP({secret: HELENA.totpSecret}).generate({timestamp: server.clock()}));
     await stop('transfer-code');
     await tap(texts.secondFactor.verify);
-    await phone.text(texts.receipt.willTell).waitFor();
+    await phone.text(texts.receipt.outlooks.pending).waitFor();
     await stop('receipt');
 });

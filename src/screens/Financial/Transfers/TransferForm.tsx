@@ -1,13 +1,12 @@
 import type {ReactElement} from 'react';
-import {useController} from 'react-hook-form';
 import {failureOf} from '../../../../domain/errors';
 import {type BankAccount, draftWithin, MAX_NOTE_LENGTH} from '../../../../domain/transfers';
 import {FormField} from '../../../components/forms/FormField';
 import {FormPage} from '../../../components/forms/FormPage';
 import {MoneyField} from '../../../components/forms/MoneyField';
 import {OnlineButton} from '../../../components/OnlineButton';
+import {useField} from '../../../hooks/useField';
 import {useFormats} from '../../../hooks/useFormats';
-import {useProblemText} from '../../../hooks/useProblemText';
 import {showFieldProblems, useSchemaForm} from '../../../hooks/useSchemaForm';
 import {useTexts} from '../../../hooks/useTexts';
 import {useNavigation} from '../../../navigation/useNavigation';
@@ -36,10 +35,8 @@ export function TransferForm({accounts, availableCents}: TransferFormProps): Rea
     useUnsentInput(form.formState.isDirty);
 
     const available = availableCents === undefined ? undefined : formats.money(availableCents);
-    const destination = useController({control: form.control, name: 'bankAccountId'});
-    const destinationProblem = useProblemText(destination.fieldState.error, texts.accountProblems);
-    const amount = useController({control: form.control, name: 'amountCents'});
-    const amountProblem = useProblemText(amount.fieldState.error, {
+    const destination = useField(form.control, 'bankAccountId', texts.accountProblems);
+    const amount = useField(form.control, 'amountCents', {
         exceedsBalance: available ? texts.onlyAvailable(available) : texts.exceedsBalance,
     });
 
@@ -62,21 +59,8 @@ export function TransferForm({accounts, availableCents}: TransferFormProps): Rea
 
     return (
         <FormPage action={<OnlineButton label={texts.review} onPress={review} />}>
-            <DestinationField
-                accounts={accounts}
-                value={destination.field.value}
-                problem={destinationProblem}
-                onChange={destination.field.onChange}
-            />
-            <MoneyField
-                ref={amount.field.ref}
-                label={texts.amount}
-                hint={available && texts.available(available)}
-                value={amount.field.value}
-                problem={amountProblem}
-                onChange={amount.field.onChange}
-                onBlur={amount.field.onBlur}
-            />
+            <DestinationField accounts={accounts} {...destination} />
+            <MoneyField label={texts.amount} hint={available && texts.available(available)} {...amount} />
             <FormField control={form.control} name="note" label={texts.note} maxLength={MAX_NOTE_LENGTH} />
         </FormPage>
     );

@@ -1,33 +1,24 @@
 import type {ReactElement} from 'react';
-import type {Transfer} from '../../../../domain/transfers';
 import {OnlineButton} from '../../../components/OnlineButton';
-import {QueryList} from '../../../components/queries/QueryList';
-import {useDayHeading} from '../../../hooks/useDayHeading';
 import {useTexts} from '../../../hooks/useTexts';
 import {useNavigation} from '../../../navigation/useNavigation';
-import {useTransfersInfiniteQuery} from '../../../store/endpoints/transfers';
-import {useJoinedPages} from '../../../store/paging';
-import {TransferRow} from './TransferRow';
+import {useBankAccountsQuery, useTransfersInfiniteQuery} from '../../../store/endpoints/transfers';
+import {RequestList} from '../../Requests/RequestList';
+import {useTransferOutline} from './useTransferOutline';
 
 export function TransfersScreen(): ReactElement {
     const {transfers: texts, newTransfer} = useTexts();
-    const dayHeading = useDayHeading();
+    const outlineOf = useTransferOutline();
     const navigation = useNavigation();
-    const query = useTransfersInfiniteQuery();
-    const transfers = useJoinedPages(query);
-
-    function openReceipt(transfer: Transfer): Promise<void> {
-        const known = {currentData: transfer, fulfilledTimeStamp: transfers.fulfilledTimeStamp};
-        return navigation.push('Financial/Transfers/Receipt', {id: transfer.id, known});
-    }
+    const pages = useTransfersInfiniteQuery();
+    // Fetched here so that the form opens with no wait.
+    useBankAccountsQuery();
 
     return (
-        <QueryList
-            query={transfers}
+        <RequestList
+            pages={pages}
+            outlineOf={outlineOf}
             empty={{icon: 'swap-horizontal', tone: 'info', ...texts.none}}
-            keyOf={transfer => transfer.id}
-            headingOf={transfer => dayHeading(transfer.createdAt)}
-            renderItem={transfer => <TransferRow transfer={transfer} onPress={() => openReceipt(transfer)} />}
             action={
                 <OnlineButton
                     icon="plus"
@@ -35,6 +26,7 @@ export function TransfersScreen(): ReactElement {
                     onPress={() => navigation.openModal('Financial/Transfers/Form')}
                 />
             }
+            onOpen={props => navigation.push('Financial/Transfers/Receipt', props)}
         />
     );
 }
