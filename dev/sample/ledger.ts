@@ -1,59 +1,69 @@
+import type {Language} from '../../domain/languages';
 import type {Cooperative} from './cooperative';
 import {COMPANY, HELENA, MARTA, OTTO, type Person} from './people';
 import {on, type Timeline} from './timeline';
 
 /** In reais. */
-type Entry = [daysAgo: number, description: string, amount: number];
+type Entry = [daysAgo: number, description: Record<Language, string>, amount: number];
 
-const OPENING_BALANCE = 'Opening balance';
+const HISTORY_DAYS = 180;
+const OPENING_BALANCE = {en: 'Opening balance', pt: 'Saldo anterior'};
 
 const HISTORIES: Array<[Person, Entry[]]> = [
     [
         HELENA,
         [
-            [180, OPENING_BALANCE, 64_310.2],
-            [132, 'Corn sale', 118_440],
-            [104, 'Soybean seed', -46_800],
-            [83, 'Fertiliser 08-20-20', -58_250],
-            [71, 'Oat sale', 27_930],
-            [58, 'Crop insurance', -9_684.25],
-            [47, 'Wheat sale', 57_600],
-            [47, 'Drying and cleaning', -2_870],
-            [38, 'Fertiliser, 1 of 4', -18_400],
-            [23, 'Fertiliser, 2 of 4', -18_400],
-            [10, 'Barley sale', 53_175],
-            [10, 'Storage fee', -1_140.4],
-            [1, 'Diesel S10', -12_380],
-            [1, 'Wheat sale', 43_200],
+            [HISTORY_DAYS, OPENING_BALANCE, 64_310.2],
+            [132, {en: 'Corn sale', pt: 'Venda de milho'}, 118_440],
+            [104, {en: 'Soybean seed', pt: 'Semente de soja'}, -46_800],
+            [83, {en: 'Fertiliser 08-20-20', pt: 'Adubo 08-20-20'}, -58_250],
+            [71, {en: 'Oat sale', pt: 'Venda de aveia'}, 27_930],
+            [58, {en: 'Crop insurance', pt: 'Seguro agrícola'}, -9_684.25],
+            [47, {en: 'Wheat sale', pt: 'Venda de trigo'}, 57_600],
+            [47, {en: 'Drying and cleaning', pt: 'Secagem e limpeza'}, -2_870],
+            [38, {en: 'Fertiliser, 1 of 4', pt: 'Adubo, 1 de 4'}, -18_400],
+            [23, {en: 'Fertiliser, 2 of 4', pt: 'Adubo, 2 de 4'}, -18_400],
+            [10, {en: 'Barley sale', pt: 'Venda de cevada'}, 53_175],
+            [10, {en: 'Storage fee', pt: 'Armazenagem'}, -1_140.4],
+            [1, {en: 'Diesel S10', pt: 'Diesel S10'}, -12_380],
+            [1, {en: 'Wheat sale', pt: 'Venda de trigo'}, 43_200],
         ],
     ],
     [
         OTTO,
         [
-            [180, OPENING_BALANCE, 21_905.7],
-            [19, 'Barley sale', 38_640],
-            [12, 'Fungicide', -7_215.9],
-            [3, 'Soil analysis', -840],
+            [HISTORY_DAYS, OPENING_BALANCE, 21_905.7],
+            [19, {en: 'Barley sale', pt: 'Venda de cevada'}, 38_640],
+            [12, {en: 'Fungicide', pt: 'Fungicida'}, -7_215.9],
+            [3, {en: 'Soil analysis', pt: 'Análise de solo'}, -840],
         ],
     ],
-    [MARTA, [[180, OPENING_BALANCE, 1_250]]],
+    [MARTA, [[HISTORY_DAYS, OPENING_BALANCE, 1_250]]],
     [
         COMPANY,
         [
-            [180, OPENING_BALANCE, 1_482_300],
-            [26, 'Wheat sale', 864_000],
-            [15, 'Potassium chloride', -392_750],
-            [5, 'Diesel S500', -88_920.5],
+            [HISTORY_DAYS, OPENING_BALANCE, 1_482_300],
+            [26, {en: 'Wheat sale', pt: 'Venda de trigo'}, 864_000],
+            [15, {en: 'Potassium chloride', pt: 'Cloreto de potássio'}, -392_750],
+            [5, {en: 'Diesel S500', pt: 'Diesel S500'}, -88_920.5],
         ],
     ],
 ];
 
-/** The ERP sends each entry on the evening of its day. */
-export function ledger(cooperative: Cooperative, {at, day}: Timeline): void {
-    for (const [{registration}, entries] of HISTORIES) {
-        entries.forEach(([daysAgo, description, amount], index) => {
-            const row = {registration, reference: `L-${index + 1}`, date: day(-daysAgo), description, amount};
-            at(on(row.date, '19:00'), () => cooperative.importRows('ledger', [row]));
-        });
-    }
+export function ledger(cooperative: Cooperative, {at, now, day}: Timeline): void {
+    const rows = HISTORIES.flatMap(([{registration}, entries]) =>
+        entries.map(([daysAgo, description, amount], index) => ({
+            registration,
+            reference: `L-${index + 1}`,
+            date: day(-daysAgo),
+            description: description[cooperative.language],
+            amount,
+        })),
+    );
+    const firstDay = day(-HISTORY_DAYS);
+    const openingRows = rows.filter(row => row.date === firstDay);
+
+    // The opening balances come on their own day, since past transfers draw on them.
+    at(on(firstDay, '19:00'), () => cooperative.importRows('ledger', openingRows));
+    at(now, () => cooperative.importRows('ledger', rows));
 }
