@@ -4,8 +4,8 @@ export const availableBalance: typeof en.availableBalance = {
     title: 'Saldo disponível',
     held: (amount, transfers) =>
         transfers === 1
-            ? `Já descontada uma transferência pendente de ${amount}`
-            : `Já descontadas ${transfers} transferências pendentes, que somam ${amount}`,
+            ? `${amount} retidos para uma transferência`
+            : `${amount} retidos para ${transfers} transferências`,
     nothingHeld: 'Nenhuma transferência pendente',
 };
 
@@ -14,7 +14,7 @@ export const statement: typeof en.statement = {
     hint: 'Débitos, créditos e saldo',
     keywords: 'conta corrente dinheiro lançamentos histórico movimentação pagamentos depósitos disponível',
     days: days => `${days} dias`,
-    chooseDates: 'Outras datas',
+    chooseDates: 'Período',
     from: 'De',
     to: 'Até',
     account: 'Conta',
