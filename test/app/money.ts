@@ -1,0 +1,45 @@
+import {Navigation} from 'react-native-navigation';
+import {nextCodeOf} from '../server/accounts';
+import {financesOf, readyToTransfer} from '../server/money';
+import {newPhone} from './phone';
+import {enterCode, openFunction, tap, type} from './user';
+
+/** The navigation library's mock does not redraw a stack whose screens are replaced. A push just before makes it. */
+const redrawingNavigation = Object.assign(Object.create(Navigation), {
+    setStackRoot(componentId, layout) {
+        Navigation.push(componentId, layout);
+        return Navigation.setStackRoot(componentId, layout);
+    },
+});
+
+/** A phone whose member has an opening balance of R$ 1,000 and one bank account. */
+export async function phoneWithMoney() {
+    const phone = await newPhone();
+    phone.services.navigation = redrawingNavigation;
+    const finances = await readyToTransfer(financesOf(phone.cooperative, phone.member));
+
+    return {
+        ...phone,
+        ...finances,
+        async launchAt(title) {
+            await phone.launchSignedIn();
+            await openFunction('Financial', title);
+        },
+        enterFreshCode: () => enterCode(nextCodeOf(phone.cooperative, phone.member)),
+    };
+}
+
+/** The same phone, with the transfer form open. */
+export async function phoneAtNewTransfer() {
+    const phone = await phoneWithMoney();
+    await phone.launchAt('Transfers');
+    await tap('New transfer');
+    return phone;
+}
+
+/** From the form to the code prompt, for R$ 100. */
+export async function goOnToCode() {
+    await type('Amount', '10000');
+    await tap('Review');
+    await tap('Confirm transfer');
+}
