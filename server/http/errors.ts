@@ -2,7 +2,7 @@ import type {ErrorRequestHandler} from 'express';
 import type {Logger} from 'pino';
 import type {FieldCodes} from '../../domain/errors';
 
-const REFUSALS = {
+export const REFUSALS = {
     badRequest: {status: 400, message: 'The request could not be read.'},
     wrongCredentials: {status: 401, message: 'These details do not match an account.'},
     signedOut: {status: 401, message: 'The token, key or challenge is missing or no longer valid.'},

@@ -5,7 +5,7 @@ import {Refusal} from './errors';
 import type {IdempotentRoute, Input, MemberCaller} from './route';
 
 const KEY_LIFETIME = DAY;
-const MAX_KEY_LENGTH = 200;
+export const MAX_KEY_LENGTH = 200;
 
 type RunOnce = (route: IdempotentRoute, input: Input & MemberCaller) => unknown;
 

@@ -28,6 +28,12 @@ export interface StaffCaller {
     keyName: string;
 }
 
+export interface FileColumn {
+    name: string;
+    cell: z.ZodType;
+    identifiesRow: boolean;
+}
+
 /** The schemas check each request, type the handler and describe the route in the OpenAPI file. */
 interface Contract<Params, Query, Body, Reply> {
     method: 'get' | 'post' | 'put' | 'patch' | 'delete';
@@ -37,7 +43,9 @@ interface Contract<Params, Query, Body, Reply> {
     query?: z.ZodType<Query>;
     /** A JSON body. */
     body?: z.ZodType<Body>;
-    /** A route without one answers 204. */
+    /** The columns of a CSV body. */
+    columns?(): FileColumn[];
+    /** A route without one answers 204. For a PDF it is `z.instanceof(FileReply)`. */
     reply?: z.ZodType<Reply>;
     /** Answers 201 in place of 200. */
     creates?: true;

@@ -5,7 +5,7 @@ import {Refusal} from '../../http/errors';
 import {type Route, staffRoute} from '../../http/route';
 import {type Cells, cellSchemas} from './cells';
 import {fileText} from './fileText';
-import {looseName} from './header';
+import {columnOf, looseName} from './header';
 import {MAX_FILE_SIZE} from './limits';
 import {DECIMAL_MARKS} from './numbers';
 import {problemList, RowProblem} from './problems';
@@ -42,6 +42,12 @@ export function importRoute<Row, Query extends ImportQuery>(context: Context, ki
         path: `/admin/imports/${kind.kind}`,
         summary: kind.summary,
         query: kind.query,
+        columns: () =>
+            Object.entries(kind.row(cellSchemas(context)).shape).map(([field, cell]) => ({
+                name: columnOf(field),
+                cell,
+                identifiesRow: kind.key.some(keyField => keyField === field),
+            })),
         reply: z.object({rows: z.int(), changed: z.int()}),
         middleware: readBytes,
         prepare({request, query}) {
