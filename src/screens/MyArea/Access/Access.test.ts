@@ -1,4 +1,5 @@
-import {newPhone} from '../../../../test/app/phone';
+import {waitFor} from '@testing-library/react-native';
+import {newPhone, settle} from '../../../../test/app/phone';
 import {choose, enterCode, openFunction, tap, type, visible} from '../../../../test/app/user';
 import {nextCodeOf, repeated, WRONG_CODE} from '../../../../test/server/accounts';
 import {addGrant, grantsOf} from '../../../../test/server/grants';
@@ -114,6 +115,20 @@ test('revoking takes the person off the list', async () => {
 
     expect(visible().getByText('Only you can see your account')).toBeOnTheScreen();
     expect((await grantsOf(otto)).received).toEqual([]);
+});
+
+test('a revoked person leaves the list even when it cannot be fetched again', async () => {
+    const {cooperative, member, otto, server} = await phoneAtAccess({given: ['harvest_loads']});
+    await tap('Revoke access');
+    await type('6-digit code', nextCodeOf(cooperative, member));
+    server.setFault({kind: 'slow', milliseconds: 300});
+
+    await tap('Verify', {settled: false});
+    await waitFor(() => expect(server.requests).toContain(`PUT /grants/${otto.registration}`));
+    server.setFault({kind: 'down'});
+    await settle();
+
+    expect(visible().getByText('Only you can see your account')).toBeOnTheScreen();
 });
 
 test('what others share is listed under their name', async () => {

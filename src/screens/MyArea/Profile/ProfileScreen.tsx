@@ -6,7 +6,9 @@ import {QueryPage} from '../../../components/queries/QueryPage';
 import {RowGroup} from '../../../components/RowGroup';
 import {useTexts} from '../../../hooks/useTexts';
 import {useNavigation} from '../../../navigation/useNavigation';
+import {refresh} from '../../../store/api';
 import {useProfileQuery} from '../../../store/endpoints/profile';
+import {useAppDispatch} from '../../../store/hooks';
 import {PersonCard} from '../PersonCard';
 import {PendingUpdateNotice} from '../RegistrationUpdate/PendingUpdateNotice';
 import {Contacts} from './Contacts';
@@ -15,7 +17,10 @@ import {Farms} from './Farms';
 export function ProfileScreen(): ReactElement {
     const {profile: texts, updateRequests} = useTexts();
     const navigation = useNavigation();
-    const query = useProfileQuery();
+    const dispatch = useAppDispatch();
+    const profileQuery = useProfileQuery();
+    // The tag also covers the update requests, so a pull refreshes their notice too.
+    const query = {...profileQuery, refetch: () => dispatch(refresh(['Profile']))};
     const updateButton = query.currentData && (
         <OnlineButton
             icon="account-edit-outline"

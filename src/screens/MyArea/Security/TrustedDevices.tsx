@@ -62,6 +62,7 @@ function DeviceRow({device, isLeaving, onRemove}: DeviceRowProps): ReactElement 
     const online = useOnline();
     const {dialogs} = useServices();
     const name = device.label || texts.unnamed;
+    const lastDay = formats.dayAndMonth(DateTime.fromISO(device.trustedUntil));
 
     async function askAndRemove(): Promise<void> {
         if (await dialogs.confirm(texts.removeQuestion(name))) {
@@ -74,7 +75,7 @@ function DeviceRow({device, isLeaving, onRemove}: DeviceRowProps): ReactElement 
             leading={device.current ? <IconTile icon="cellphone-check" /> : <IconTile icon="cellphone" tone="info" />}
             overline={device.current ? texts.thisDevice : undefined}
             title={name}
-            subtitle={isLeaving ? texts.removing : texts.until(formats.date(DateTime.fromISO(device.trustedUntil)))}
+            subtitle={isLeaving ? texts.removing : texts.until(lastDay)}
             accessory={
                 <IconButton
                     icon="trash-can-outline"
