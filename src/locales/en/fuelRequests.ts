@@ -17,6 +17,7 @@ export const fuelRequests = {
     litres: 'Litres',
     overLimit: (limit: string): string => `Ask for ${limit} at most`,
     whichMode: 'Delivery or pickup?',
+    mode: 'Method',
     modes: {delivery: 'Delivery', pickup: 'Pickup'},
     farm: 'Farm',
     farmHints: {
@@ -24,7 +25,6 @@ export const fuelRequests = {
         pickup: 'You collect the fuel at the cooperative, for this farm',
     },
     farmProblems: {required: 'Choose a farm', unknownFarm: 'That farm is not on your file. Choose another.'},
-    farmFor: {delivery: 'Delivery to', pickup: 'For use at'},
     statuses: {
         submitted: {label: 'Submitted', outlook: 'We will let you know when the cooperative schedules it.'},
         scheduled: {label: 'Scheduled', outlook: 'To change or cancel it, talk to the cooperative.'},

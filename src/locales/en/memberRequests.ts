@@ -3,7 +3,7 @@ export const requests = {
     summaryTitle: 'Check and send',
     checkFirst: 'Not sent yet. Check the details, since they cannot be edited afterwards.',
     send: 'Send request',
-    requested: 'Requested on',
-    statusSince: (status: string): string => `${status} on`,
+    requested: 'Requested',
+    lastUpdate: 'Last update',
     staffNote: 'Note from the cooperative',
 };

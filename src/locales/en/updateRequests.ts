@@ -13,13 +13,13 @@ export const updateRequests = {
     fields: {phone: 'Phone', email: 'E-mail', address: 'Address'},
     newValues: {phone: 'New phone', email: 'New e-mail', address: 'New address'},
     problems: {
-        invalidPhone: 'Type the area code and number, as in (42) 99912-3456',
+        invalidPhone: 'Type it as (42) 99912-3456, with the area code',
         invalidEmail: 'Type the e-mail as name@example.com',
     },
     namesOf: (changes: Partial<Contacts>): string => capitalized(namesOfChanges(changes, 'en')),
     changeCount: (count: number): string => (count === 1 ? '1 change' : `${count} changes`),
-    awaitingReview: 'Update pending',
-    wasRejected: 'Update rejected',
+    pendingNotice: {title: 'Update pending', hint: 'Waiting for the cooperative'},
+    rejectedNotice: {title: 'Update rejected', hint: 'Your profile was not changed'},
     statuses: {
         pending: {label: 'Pending', outlook: 'Your profile stays as it is until the cooperative applies the change.'},
         applied: {label: 'Applied', outlook: 'The cooperative has updated your registration.'},

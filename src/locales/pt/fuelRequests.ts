@@ -18,6 +18,7 @@ export const fuelRequests: typeof en.fuelRequests = {
     litres: 'Litros',
     overLimit: limit => `Peça no máximo ${limit}`,
     whichMode: 'Entrega ou retirada?',
+    mode: 'Modalidade',
     modes: {delivery: 'Entrega', pickup: 'Retirada'},
     farm: 'Propriedade',
     farmHints: {
@@ -28,7 +29,6 @@ export const fuelRequests: typeof en.fuelRequests = {
         required: 'Escolha uma propriedade',
         unknownFarm: 'Essa propriedade não está no seu cadastro. Escolha outra.',
     },
-    farmFor: {delivery: 'Entrega em', pickup: 'Para uso em'},
     statuses: {
         submitted: {label: 'Enviado', outlook: 'Avisaremos quando a cooperativa agendar.'},
         scheduled: {label: 'Agendado', outlook: 'Para alterar ou cancelar, fale com a cooperativa.'},

@@ -6,6 +6,6 @@ export const requests: typeof en.requests = {
     checkFirst: 'Ainda não foi enviado. Confira os dados, pois não será possível editá-los depois.',
     send: 'Enviar solicitação',
     requested: 'Solicitado em',
-    statusSince: status => `${status} em`,
+    lastUpdate: 'Atualizado em',
     staffNote: 'Recado da cooperativa',
 };

@@ -14,13 +14,13 @@ export const updateRequests: typeof en.updateRequests = {
     fields: {phone: 'Telefone', email: 'E-mail', address: 'Endereço'},
     newValues: {phone: 'Novo telefone', email: 'Novo e-mail', address: 'Novo endereço'},
     problems: {
-        invalidPhone: 'Digite o DDD e o número, como em (42) 99912-3456',
+        invalidPhone: 'Digite como (42) 99912-3456, com o DDD',
         invalidEmail: 'Digite o e-mail como nome@exemplo.com',
     },
     namesOf: changes => capitalized(namesOfChanges(changes, 'pt')),
     changeCount: count => (count === 1 ? '1 alteração' : `${count} alterações`),
-    awaitingReview: 'Atualização pendente',
-    wasRejected: 'Atualização recusada',
+    pendingNotice: {title: 'Atualização pendente', hint: 'Aguardando a cooperativa'},
+    rejectedNotice: {title: 'Atualização recusada', hint: 'Seu cadastro não foi alterado'},
     statuses: {
         pending: {label: 'Pendente', outlook: 'Seu cadastro continua igual até a cooperativa fazer a alteração.'},
         applied: {label: 'Concluída', outlook: 'A cooperativa atualizou seu cadastro.'},

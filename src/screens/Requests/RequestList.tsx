@@ -32,13 +32,13 @@ export function RequestList<Request extends MemberRequest>({
     const requests = useJoinedPages(pages);
 
     function renderRequest(request: Request): ReactElement {
-        const {icon, figure, caption, status} = outlineOf(request);
+        const {icon, figure, caption, listCaption, status} = outlineOf(request);
         const known = {currentData: request, fulfilledTimeStamp: requests.fulfilledTimeStamp};
         return (
             <Row
                 leading={<IconTile icon={icon} tone={status.tone} />}
                 title={figure}
-                subtitle={caption}
+                subtitle={listCaption ?? caption}
                 trailing={<Tag label={status.label} tone={status.tone} />}
                 accessory={null}
                 onPress={() => onOpen({id: request.id, known})}

@@ -2,6 +2,7 @@ import {DateTime} from 'luxon';
 import type {ReactElement} from 'react';
 import type {MemberRequest} from '../../../domain/requests';
 import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {IconTile} from '../../components/IconTile';
 import type {Query} from '../../components/queries/query';
@@ -9,6 +10,7 @@ import {QueryPage} from '../../components/queries/QueryPage';
 import {Row} from '../../components/Row';
 import {useFormats} from '../../hooks/useFormats';
 import {useTexts} from '../../hooks/useTexts';
+import {useSupportAction} from '../MyArea/Support/useSupportAction';
 import type {Fact, SentOutline} from './outline';
 import {OutlineView} from './OutlineView';
 
@@ -38,6 +40,7 @@ export function RequestPage<Request extends MemberRequest>({
 function RequestDetails({request, outline}: {request: MemberRequest; outline: SentOutline}): ReactElement {
     const texts = useTexts().requests;
     const formats = useFormats();
+    const contactSupport = useSupportAction();
     const {status} = outline;
 
     function moment(label: string, instant: string | null): Fact[] {
@@ -46,7 +49,7 @@ function RequestDetails({request, outline}: {request: MemberRequest; outline: Se
     const facts = [
         ...outline.facts,
         ...moment(texts.requested, request.createdAt),
-        ...moment(texts.statusSince(status.label), request.statusChangedAt),
+        ...moment(texts.lastUpdate, request.statusChangedAt),
     ];
 
     return (
@@ -63,6 +66,7 @@ function RequestDetails({request, outline}: {request: MemberRequest; outline: Se
                 )}
             </OutlineView>
             <Banner tone="info" text={status.outlook} />
+            <Button kind="plain" icon="headset" {...contactSupport} />
         </>
     );
 }

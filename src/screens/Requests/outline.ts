@@ -24,4 +24,6 @@ export interface Standing {
 
 export interface SentOutline extends Outline {
     status: Standing;
+    /** Takes the caption's place in a list, where the facts do not show. */
+    listCaption?: string;
 }

@@ -36,6 +36,9 @@ export function useFundOutlines(): FundOutlines {
         ofDraft: (terms, accountName) => outline(terms, [{label: texts.account, value: accountName}]),
         ofRequest: request => ({
             ...outline(request, peopleOf(request)),
+            listCaption: request.delegateName
+                ? `${request.purposeLabel}\n${texts.requestedBy} ${request.delegateName}`
+                : undefined,
             status: {...texts.statuses[request.status], tone: TONES[request.status]},
         }),
     };

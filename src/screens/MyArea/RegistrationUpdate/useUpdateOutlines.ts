@@ -35,6 +35,7 @@ export function useUpdateOutlines(): UpdateOutlines {
         ofDraft,
         ofRequest: request => ({
             ...ofDraft(request),
+            listCaption: Object.values(request.changes).join('\n'),
             status: {...texts.statuses[request.status], tone: TONES[request.status]},
         }),
     };

@@ -26,8 +26,11 @@ export function useFuelOutlines(): FuelOutlines {
         return {
             icon: mode === 'delivery' ? 'tanker-truck' : 'gas-station-outline',
             figure: formats.quantity(litres, 'l'),
-            caption: `${texts.fuels[fuelType]} · ${texts.modes[mode]}`,
-            facts: [{label: texts.farmFor[mode], value: farmName}],
+            caption: texts.fuels[fuelType],
+            facts: [
+                {label: texts.mode, value: texts.modes[mode]},
+                {label: texts.farm, value: farmName},
+            ],
         };
     }
 
@@ -35,6 +38,7 @@ export function useFuelOutlines(): FuelOutlines {
         ofDraft,
         ofRequest: request => ({
             ...ofDraft(request),
+            listCaption: `${texts.fuels[request.fuelType]}\n${request.farmName}`,
             status: {...texts.statuses[stageOf(request)], tone: TONES[request.status]},
         }),
     };
