@@ -1,16 +1,8 @@
 import {act} from '@testing-library/react-native';
-import {Navigation} from 'react-native-navigation';
 import {ON_FILE, readyToAsk} from '../server/requests';
 import {newPhone} from './phone';
+import {redrawingNavigation} from './redrawingNavigation';
 import {choose, openFunction, tap, type, visible} from './user';
-
-/** The navigation library's mock does not redraw a stack that its first screen replaces. A pop just before makes it. */
-const redrawingNavigation = Object.assign(Object.create(Navigation), {
-    setStackRoot(componentId, layout) {
-        Navigation.popTo(componentId);
-        return Navigation.setStackRoot(componentId, layout);
-    },
-});
 
 /** A phone whose member has contacts on file, one farm, and a purpose to ask funds for. */
 export async function phoneReadyToAsk(options = {}) {

@@ -101,7 +101,7 @@ test('a listed request opens without a signal', async () => {
     await openFunction('Financial', 'Fund request');
     await phone.setOnline(false);
 
-    await tap('Crop costs');
+    await tap(/Crop costs/);
 
     expect(visible().getByText('20 Jan 2027')).toBeOnTheScreen();
 });
@@ -139,7 +139,7 @@ test('an open request disappears for a delegate who has been revoked', async () 
     await openFunction('Financial', 'Fund request');
     await tap('My account');
     await choose('Otto Kruger');
-    await tap('Crop costs');
+    await tap(/Crop costs/);
     revokeGrant(cooperative, holder, member);
 
     await pullToRefresh();
