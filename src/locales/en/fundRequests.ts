@@ -12,7 +12,7 @@ export const fundRequests = {
         title: 'Fund requests are not open',
         hint: 'The cooperative has not listed what funds can be requested for.',
     },
-    intro: {title: 'How much do you need?', text: 'The cooperative reviews each request and answers in the app.'},
+    howItWorks: 'The cooperative reviews each request and answers in the app.',
     account: 'Account',
     accountNotShared: 'No longer shared with you',
     holderIsTold: 'The holder will be told that you asked',

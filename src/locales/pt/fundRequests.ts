@@ -14,10 +14,7 @@ export const fundRequests: typeof en.fundRequests = {
         title: 'As solicitações não estão abertas',
         hint: 'A cooperativa ainda não cadastrou as finalidades dos recursos.',
     },
-    intro: {
-        title: 'De quanto você precisa?',
-        text: 'A cooperativa analisa cada solicitação e responde pelo aplicativo.',
-    },
+    howItWorks: 'A cooperativa analisa cada solicitação e responde pelo aplicativo.',
     account: 'Conta',
     accountNotShared: 'Não é mais compartilhada com você',
     holderIsTold: 'O titular será avisado de que você solicitou',

@@ -2,10 +2,10 @@ import {DateTime} from 'luxon';
 import {type ReactElement, useState} from 'react';
 import {toDate} from '../../../../domain/dates';
 import {MAX_FUND_CENTS, type NewFundRequest, newFundRequestSchema} from '../../../../domain/fundRequests';
+import {Banner} from '../../../components/Banner';
 import {DateField} from '../../../components/forms/DateField';
 import {MoneyField} from '../../../components/forms/MoneyField';
 import {SelectField} from '../../../components/forms/SelectField';
-import {Intro} from '../../../components/Intro';
 import {Placeholder} from '../../../components/Placeholder';
 import {QueryPage} from '../../../components/queries/QueryPage';
 import {useField} from '../../../hooks/useField';
@@ -72,7 +72,6 @@ export function FundFormScreen({firstHolderId, onSentFor}: FundFormScreenProps):
                 onSentFor(holderId);
                 return navigation.finishWith('Financial/FundRequest/Detail', props);
             }}>
-            <Intro {...texts.intro} />
             {accounts.length > 0 && (
                 <SelectField
                     label={texts.account}
@@ -89,6 +88,7 @@ export function FundFormScreen({firstHolderId, onSentFor}: FundFormScreenProps):
                 {...purpose}
             />
             <DateField label={texts.desiredDate} earliest={today} {...desiredDate} />
+            <Banner tone="info" text={texts.howItWorks} />
         </RequestForm>
     );
 }
