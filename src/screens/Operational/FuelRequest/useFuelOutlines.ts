@@ -38,7 +38,7 @@ export function useFuelOutlines(): FuelOutlines {
         ofDraft,
         ofRequest: request => ({
             ...ofDraft(request),
-            listCaption: `${texts.fuels[request.fuelType]}\n${request.farmName}`,
+            listCaption: `${texts.fuels[request.fuelType]} · ${request.farmName}`,
             status: {...texts.statuses[stageOf(request)], tone: TONES[request.status]},
         }),
     };
