@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {bagsIn, type GrainStock} from '../../../../domain/grainStock';
+import type {GrainStock} from '../../../../domain/grainStock';
 import {sumOfQuantities, toThousandths} from '../../../../domain/quantities';
 import {harvestYearLabel} from '../../../../domain/tickets';
 import {Caption} from '../../../components/Caption';
@@ -12,6 +12,7 @@ import {Text} from '../../../components/Text';
 import {useFormats} from '../../../hooks/useFormats';
 import {useTexts} from '../../../hooks/useTexts';
 import {useGrainStockQuery} from '../../../store/endpoints/grainStock';
+import {useGrainWording} from './useGrainWording';
 import {WeightFigure} from './WeightFigure';
 
 export function GrainStockScreen(): ReactElement {
@@ -48,6 +49,7 @@ function TotalStored({stocks}: {stocks: GrainStock[]}): ReactElement {
 function StockRow({stock: {product, tonnes, forSaleTonnes}}: {stock: GrainStock}): ReactElement {
     const texts = useTexts().grainStock;
     const formats = useFormats();
+    const wording = useGrainWording();
 
     return (
         <Row
@@ -57,7 +59,7 @@ function StockRow({stock: {product, tonnes, forSaleTonnes}}: {stock: GrainStock}
             trailing={
                 <>
                     <Text variant="section">{formats.quantity(tonnes, 't')}</Text>
-                    <Caption>{formats.quantity(bagsIn(toThousandths(tonnes)), 'bag')}</Caption>
+                    <Caption>{wording.bags(toThousandths(tonnes))}</Caption>
                 </>
             }
         />

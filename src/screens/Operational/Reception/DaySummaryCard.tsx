@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {fromThousandths} from '../../../../domain/quantities';
 import type {DaySummary} from '../../../../domain/reception';
 import {Caption} from '../../../components/Caption';
 import {Card} from '../../../components/Card';
@@ -8,16 +7,18 @@ import {Figure} from '../../../components/Figure';
 import {useFormats} from '../../../hooks/useFormats';
 import {useTexts} from '../../../hooks/useTexts';
 import {layout} from '../../../styles/layout';
+import {useGrainWording} from '../GrainStock/useGrainWording';
 
 export function DaySummaryCard({summary}: {summary: DaySummary}): ReactElement {
     const texts = useTexts().reception;
     const formats = useFormats();
+    const wording = useGrainWording();
 
     return (
         <Card style={layout.spread}>
             <Tally label={texts.loadsToday} value={formats.number(summary.loadsToday)} />
             <Tally label={texts.atTheUnit} value={formats.number(summary.underWay)} />
-            <Tally label={texts.delivered} value={formats.fixed(fromThousandths(summary.deliveredKg), 2)} suffix="t" />
+            <Tally label={texts.delivered} value={wording.tonnes(summary.deliveredKg)} suffix="t" />
         </Card>
     );
 }
