@@ -1,16 +1,8 @@
-import {Navigation} from 'react-native-navigation';
 import {nextCodeOf} from '../server/accounts';
 import {financesOf, readyToTransfer} from '../server/money';
 import {newPhone} from './phone';
+import {redrawingNavigation} from './redrawingNavigation';
 import {enterCode, openFunction, tap, type} from './user';
-
-/** The navigation library's mock does not redraw a stack whose screens are replaced. A push just before makes it. */
-const redrawingNavigation = Object.assign(Object.create(Navigation), {
-    setStackRoot(componentId, layout) {
-        Navigation.push(componentId, layout);
-        return Navigation.setStackRoot(componentId, layout);
-    },
-});
 
 /** A phone whose member has an opening balance of R$ 1,000 and one bank account. */
 export async function phoneWithMoney() {
