@@ -1,21 +1,30 @@
-import {profileSubjects} from '../lists/profile';
-import {accessSubjects} from '../lists/access';
-import {moneySubjects} from '../lists/money';
-import {requestsSubjects} from '../lists/requests';
-import {marketSubjects} from '../lists/market';
-import {harvestSubjects} from '../lists/harvest';
-import {cooperativeSubjects} from '../lists/cooperative';
 import {balances} from './balances';
+import {calendar} from './calendar';
+import {commitments} from './commitments';
 import type {Cooperative} from './cooperative';
+import {devices} from './devices';
+import {externalLinks} from './externalLinks';
+import {farms} from './farms';
+import {grainStock} from './grainStock';
+import {grants} from './grants';
+import {ledger} from './ledger';
 import {members} from './members';
+import {news} from './news';
 import {pastPickups} from './pastPickups';
+import {program} from './program';
+import {exchangeRates, quotes} from './quotes';
+import {requests} from './requests';
+import {reservations} from './reservations';
 import {supportChannels} from './supportChannels';
+import {surplus} from './surplus';
+import {tickets} from './tickets';
 import type {Timeline} from './timeline';
+import {transfers} from './transfers';
 import {units} from './units';
 import {upcomingPickups} from './upcomingPickups';
 
 /** Puts one part of the sample cooperative on the timeline. */
-export type Subject = (cooperative: Cooperative, timeline: Timeline) => void;
+type Subject = (cooperative: Cooperative, timeline: Timeline) => void;
 
 /** Events of the same moment run in this order. */
 export const SUBJECTS: Subject[] = [
@@ -25,11 +34,21 @@ export const SUBJECTS: Subject[] = [
     balances,
     pastPickups,
     upcomingPickups,
-    ...profileSubjects,
-    ...accessSubjects,
-    ...moneySubjects,
-    ...requestsSubjects,
-    ...marketSubjects,
-    ...harvestSubjects,
-    ...cooperativeSubjects,
+    farms,
+    devices,
+    grants,
+    ledger,
+    commitments,
+    reservations,
+    transfers,
+    requests,
+    surplus,
+    quotes,
+    exchangeRates,
+    news,
+    tickets,
+    grainStock,
+    externalLinks,
+    calendar,
+    program,
 ];

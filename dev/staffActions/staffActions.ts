@@ -1,23 +1,18 @@
-import {profileActions} from '../lists/profile';
-import {accessActions} from '../lists/access';
-import {moneyActions} from '../lists/money';
-import {requestsActions} from '../lists/requests';
-import {marketActions} from '../lists/market';
-import {harvestActions} from '../lists/harvest';
-import {cooperativeActions} from '../lists/cooperative';
 import type {Cooperative} from '../sample/cooperative';
+import {moveLoadsOn} from './loads';
+import {applyUpdates, approveFundRequests, deliverFuel, scheduleFuel} from './requests';
 import {handOutPickups} from './seedPickups';
 import type {StaffAction, StaffTask} from './staffTask';
+import {completeTransfers} from './transfers';
 
 const STAFF_ACTIONS: StaffAction[] = [
     handOutPickups,
-    ...profileActions,
-    ...accessActions,
-    ...moneyActions,
-    ...requestsActions,
-    ...marketActions,
-    ...harvestActions,
-    ...cooperativeActions,
+    completeTransfers,
+    approveFundRequests,
+    scheduleFuel,
+    deliverFuel,
+    applyUpdates,
+    moveLoadsOn,
 ];
 
 export async function staffTasks(cooperative: Cooperative): Promise<StaffTask[]> {

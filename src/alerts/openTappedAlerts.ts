@@ -1,4 +1,4 @@
-import {targetOfLink} from '../navigation/catalog';
+import {targetOfLink} from '../navigation/links';
 import type {Router} from '../navigation/router';
 import {stackIdOf} from '../navigation/tabs';
 import type {Services, Unsubscribe} from '../services/services';

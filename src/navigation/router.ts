@@ -1,7 +1,8 @@
+import {Keyboard} from 'react-native';
 import type {Layout, LayoutComponent} from 'react-native-navigation';
 import type {Texts} from '../locales/texts';
 import type {Services} from '../services/services';
-import {targetOfLink} from './catalog';
+import {targetOfLink} from './links';
 import {CLOSE_BUTTON, topBarButton} from './options';
 import type {Placement} from './ScreenContext';
 import type {ScreenDefinition} from './screenDefinition';
@@ -60,6 +61,8 @@ export function createRouter({navigation, crashReports}: Services, texts: Texts)
         async function open(command: () => Promise<unknown>): Promise<void> {
             if (!isOpening) {
                 isOpening = true;
+                // The screen underneath stays mounted, and on Android its keyboard would cover the new one.
+                Keyboard.dismiss();
                 await run(command());
                 isOpening = false;
             }

@@ -6,7 +6,7 @@ import {IconTile} from '../../../components/IconTile';
 import {Row} from '../../../components/Row';
 import {useFormats} from '../../../hooks/useFormats';
 import {useTexts} from '../../../hooks/useTexts';
-import {targetOfLink} from '../../../navigation/catalog';
+import {targetOfLink} from '../../../navigation/links';
 import {useNavigation} from '../../../navigation/useNavigation';
 import {useMarkReadMutation} from '../../../store/endpoints/notifications';
 

@@ -1,3 +1,0 @@
-export * from './grainStock';
-export * from './reception';
-export * from './tickets';

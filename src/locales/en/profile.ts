@@ -1,2 +1,0 @@
-export * from './myArea';
-export * from './security';

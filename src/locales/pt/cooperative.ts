@@ -1,3 +1,0 @@
-export * from './calendar';
-export * from './externalContent';
-export * from './program';

@@ -1,4 +1,0 @@
-export * from './commitments';
-export * from './reservations';
-export * from './statement';
-export * from './transfers';
