@@ -1,13 +1,11 @@
 import {nextCodeOf} from '../server/accounts';
 import {financesOf, readyToTransfer} from '../server/money';
 import {newPhone} from './phone';
-import {redrawingNavigation} from './redrawingNavigation';
 import {enterCode, openFunction, tap, type} from './user';
 
 /** A phone whose member has an opening balance of R$ 1,000 and one bank account. */
 export async function phoneWithMoney() {
     const phone = await newPhone();
-    phone.services.navigation = redrawingNavigation;
     const finances = await readyToTransfer(financesOf(phone.cooperative, phone.member));
 
     return {

@@ -1,13 +1,11 @@
 import {act} from '@testing-library/react-native';
 import {ON_FILE, readyToAsk} from '../server/requests';
 import {newPhone} from './phone';
-import {redrawingNavigation} from './redrawingNavigation';
 import {choose, openFunction, tap, type, visible} from './user';
 
 /** A phone whose member has contacts on file, one farm, and a purpose to ask funds for. */
 export async function phoneReadyToAsk(options = {}) {
     const phone = await newPhone({member: ON_FILE, ...options});
-    phone.services.navigation = redrawingNavigation;
     return {...phone, member: readyToAsk(phone.cooperative, phone.member)};
 }
 

@@ -1,7 +1,7 @@
-import {makeStyles} from '@rneui/themed';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import type {AccountBalance} from '../../../domain/statement';
+import {BandCard} from '../../components/BandCard';
 import {Caption} from '../../components/Caption';
 import {IconButton} from '../../components/IconButton';
 import {hasFailed, type Query} from '../../components/queries/query';
@@ -10,11 +10,9 @@ import {useFormats} from '../../hooks/useFormats';
 import {useOnline} from '../../hooks/useOnline';
 import {useTexts} from '../../hooks/useTexts';
 import {layout} from '../../styles/layout';
-import {SIZES} from '../../styles/theme';
 
 export function AvailableBalanceCard({query}: {query: Query<AccountBalance>}): ReactElement {
     const {availableBalance: texts, common} = useTexts();
-    const styles = useStyles();
     const formats = useFormats();
     const online = useOnline();
     const account = query.currentData;
@@ -31,8 +29,8 @@ export function AvailableBalanceCard({query}: {query: Query<AccountBalance>}): R
     }
 
     return (
-        <View style={[layout.row, styles.card]}>
-            <View accessible style={styles.words}>
+        <BandCard style={layout.row}>
+            <View accessible style={layout.fill}>
                 <Text color="mutedOnBand">{texts.title}</Text>
                 <Text variant="figure" color="onBand" numberOfLines={1} adjustsFontSizeToFit>
                     {account ? formats.money(account.availableCents) : '—'}
@@ -42,11 +40,6 @@ export function AvailableBalanceCard({query}: {query: Query<AccountBalance>}): R
             {!account && online && hasFailed(query) && (
                 <IconButton icon="refresh" color="onBand" label={common.retry} onPress={() => query.refetch()} />
             )}
-        </View>
+        </BandCard>
     );
 }
-
-const useStyles = makeStyles(({colors}) => ({
-    card: {padding: SIZES.margin, borderRadius: SIZES.cardRadius, backgroundColor: colors.band},
-    words: {flex: 1, gap: 2},
-}));

@@ -1,6 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
 import type {FieldPath, FieldValues, UseFormReturn} from 'react-hook-form';
-import {Keyboard} from 'react-native';
 import {failureOf} from '../../../domain/errors';
 import type {MemberRequest} from '../../../domain/requests';
 import {Button} from '../../components/Button';
@@ -53,11 +52,9 @@ export function RequestForm<Typed extends FieldValues, Body extends FieldValues,
         return error;
     }
 
-    const review = form.handleSubmit(body => {
-        // The form stays mounted under the summary, so its keyboard could go on covering the button there.
-        Keyboard.dismiss();
-        return navigation.push('Requests/Summary', {outline: outlineOf(body), onSend: () => sendOnce(body)});
-    });
+    const review = form.handleSubmit(body =>
+        navigation.push('Requests/Summary', {outline: outlineOf(body), onSend: () => sendOnce(body)}),
+    );
 
     return (
         <FormPage action={<Button label={texts.review} disabled={hasNothingToSend} onPress={review} />}>

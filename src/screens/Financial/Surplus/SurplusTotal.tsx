@@ -1,21 +1,19 @@
-import {makeStyles} from '@rneui/themed';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {subtotalsOf, type SurplusReport} from '../../../../domain/surplus';
+import {BandCard} from '../../../components/BandCard';
 import {Caption} from '../../../components/Caption';
 import {Text} from '../../../components/Text';
 import {useFormats} from '../../../hooks/useFormats';
 import {useTexts} from '../../../hooks/useTexts';
 import {layout} from '../../../styles/layout';
-import {SIZES} from '../../../styles/theme';
 
 export function SurplusTotal({report}: {report: SurplusReport}): ReactElement {
-    const styles = useStyles();
     const texts = useTexts().surplus;
     const formats = useFormats();
 
     return (
-        <View accessible style={styles.card}>
+        <BandCard accessible>
             <Text color="mutedOnBand">{texts.shareOf(report.year)}</Text>
             <Text variant="figure" color="onBand" numberOfLines={1} adjustsFontSizeToFit>
                 {formats.money(report.totalCents)}
@@ -28,10 +26,6 @@ export function SurplusTotal({report}: {report: SurplusReport}): ReactElement {
                     </Text>
                 </View>
             ))}
-        </View>
+        </BandCard>
     );
 }
-
-const useStyles = makeStyles(({colors}) => ({
-    card: {gap: 4, padding: SIZES.margin, borderRadius: SIZES.cardRadius, backgroundColor: colors.band},
-}));

@@ -1,8 +1,8 @@
-import {makeStyles} from '@rneui/themed';
 import {DateTime} from 'luxon';
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import type {Program} from '../../../../domain/program';
+import {BandCard} from '../../../components/BandCard';
 import {Button} from '../../../components/Button';
 import {Caption} from '../../../components/Caption';
 import {Card} from '../../../components/Card';
@@ -10,18 +10,16 @@ import {IconTile} from '../../../components/IconTile';
 import {Text} from '../../../components/Text';
 import {useFormats} from '../../../hooks/useFormats';
 import {useTexts} from '../../../hooks/useTexts';
-import {SIZES} from '../../../styles/theme';
 import {useSupportAction} from '../Support/useSupportAction';
 
 export function ProgramArticle({program}: {program: Program}): ReactElement {
-    const styles = useStyles();
     const texts = useTexts().program;
     const formats = useFormats();
     const contactSupport = useSupportAction();
 
     return (
         <>
-            <View style={styles.cover}>
+            <BandCard>
                 <IconTile icon="hand-heart-outline" tone="warning" size="heading" />
                 <Text variant="headline" color="onBand" role="heading" style={styles.title}>
                     {program.title}
@@ -29,7 +27,7 @@ export function ProgramArticle({program}: {program: Program}): ReactElement {
                 <Caption color="mutedOnBand">
                     {texts.updatedOn(formats.date(DateTime.fromISO(program.updatedAt)))}
                 </Caption>
-            </View>
+            </BandCard>
             {program.sections.map((section, index) => (
                 <Card key={index}>
                     <Text variant="section" color="primary" role="heading">
@@ -43,7 +41,4 @@ export function ProgramArticle({program}: {program: Program}): ReactElement {
     );
 }
 
-const useStyles = makeStyles(({colors}) => ({
-    cover: {gap: 4, padding: 20, borderRadius: SIZES.cardRadius, backgroundColor: colors.band},
-    title: {marginTop: 10},
-}));
+const styles = StyleSheet.create({title: {marginTop: 10}});
