@@ -9,11 +9,13 @@ import {useBalances} from '../../store/endpoints/balances';
 import {useAppDispatch} from '../../store/hooks';
 import {layout} from '../../styles/layout';
 import {SIZES} from '../../styles/theme';
+import {QuotesTicker} from '../Financial/Market/QuotesTicker';
 import {useNextPickup, usePickups} from '../Operational/SeedPickup/usePickups';
 import {CategoryTiles} from './CategoryTiles';
 import {HomeHeader} from './HomeHeader';
 import {NextPickupCard} from './NextPickupCard';
 import {SearchResults} from './SearchResults';
+import {Today} from './Today';
 
 export function HomeScreen(): ReactElement {
     const texts = useTexts().home;
@@ -41,6 +43,8 @@ export function HomeScreen(): ReactElement {
                     <StaleBanner query={pickups} />
                     <NextPickupCard pickup={nextPickup} />
                     <CategoryTiles />
+                    <QuotesTicker />
+                    <Today />
                 </View>
             </ScrollView>
         </>

@@ -139,3 +139,23 @@ test('grain for sale shows whose it is, in tonnes and in bags', async () => {
         expect(visible().getByText(text)).toBeOnTheScreen();
     }
 });
+
+describe('the ticker on Home', () => {
+    test('a quote opens the market', async () => {
+        const phone = await newPhone();
+        await importQuotes(phone.cooperative);
+        await phone.launchSignedIn();
+
+        await tap('Soybean');
+
+        expect(visible().getByText('Exchange rate')).toBeOnTheScreen();
+    });
+
+    test('it is left out when there are no quotes', async () => {
+        const phone = await newPhone();
+
+        await phone.launchSignedIn();
+
+        expect(visible().queryByText('Quotes')).toBeNull();
+    });
+});
