@@ -13,7 +13,7 @@ import {RowProblem} from './problems';
 /** A server with one kind of file: crops, which refuses at write time any name that starts with "weed". */
 function cropsImport(overrides = {}) {
     const context = newCooperative();
-    context.db.exec('CREATE TABLE crops (name TEXT PRIMARY KEY)');
+    context.db.exec('CREATE TABLE imported_crops (name TEXT PRIMARY KEY)');
     const route = importRoute(context, {
         kind: 'crops',
         summary: 'Import crops',
@@ -24,7 +24,7 @@ function cropsImport(overrides = {}) {
             if (row.name.startsWith('weed')) {
                 throw new RowProblem('name', 'This is no crop.');
             }
-            return context.db.prepare('INSERT OR IGNORE INTO crops VALUES (:name)').run(row).changes > 0;
+            return context.db.prepare('INSERT OR IGNORE INTO imported_crops VALUES (:name)').run(row).changes > 0;
         },
         ...overrides,
     });
@@ -36,7 +36,7 @@ function cropsImport(overrides = {}) {
 
     return {
         send: (names, query?) => importFile({office}, 'crops', ['name', ...names].join('\n'), query),
-        stored: () => context.db.prepare('SELECT name FROM crops ORDER BY name').pluck().all(),
+        stored: () => context.db.prepare('SELECT name FROM imported_crops ORDER BY name').pluck().all(),
     };
 }
 
