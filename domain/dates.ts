@@ -15,6 +15,16 @@ export const dateSchema = z.iso.date();
 /** A moment in ISO 8601, with `Z` or an offset. */
 export const instantSchema = z.iso.datetime({offset: true});
 
+/** A date that is entered with a year outside this century is a slip of the keyboard. */
+function isInThisCentury(dateOrInstant: string): boolean {
+    return dateOrInstant.startsWith('20');
+}
+
+/** For a date in a request's body. A query may reach further, as an ERP does that asks for everything since 1970. */
+export const enteredDateSchema = dateSchema.refine(isInThisCentury, 'outOfRange');
+
+export const enteredInstantSchema = instantSchema.refine(isInThisCentury, 'outOfRange');
+
 export function toInstant(epochMilliseconds: number): string {
     return new Date(epochMilliseconds).toISOString();
 }

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {dateSchema} from './dates';
+import {dateSchema, enteredDateSchema} from './dates';
 import {amountCentsSchema} from './money';
 import {memberRequestSchema, referenceSchema} from './requests';
 
@@ -13,7 +13,7 @@ export type FundPurpose = z.infer<typeof fundPurposeSchema>;
 export const newFundRequestSchema = z.object({
     amountCents: amountCentsSchema.max(MAX_FUND_CENTS),
     purpose: referenceSchema,
-    desiredDate: dateSchema,
+    desiredDate: enteredDateSchema,
     holderId: referenceSchema.optional(),
 });
 export type NewFundRequest = z.infer<typeof newFundRequestSchema>;

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {errorReplySchema} from '../domain/errors';
 import {nameOf, toMessage} from '../test/badInput/requests';
-import {extremeRequests, malformedMessages, spoiledRequests} from '../test/badInput/spoiling';
+import {extremeRequests, malformedMessages, requestsDatedIn, spoiledRequests} from '../test/badInput/spoiling';
 import {startTarget} from '../test/badInput/target';
 import {newCooperative} from '../test/server/cooperative';
 import {REFUSALS} from './http/errors';
@@ -67,4 +67,19 @@ describe.each(ROUTES_WITH_INPUT)('%s', name => {
 
         expect(exchanges.filter(({reply}) => !isClearRefusal(reply) && !isDeclaredReply(route, reply))).toEqual([]);
     });
+});
+
+test.each(['0000', '1999', '2100', '9999'])('no body takes a date in the year %s', async year => {
+    const verdicts = [];
+
+    for (const name of ROUTES_WITH_INPUT) {
+        const {route, good, send} = target.at(name);
+        for (const {field, request} of requestsDatedIn(year, good)) {
+            const reply = await send(toMessage(route, request));
+            verdicts.push({name, field, code: reply.body.fields?.[field]});
+        }
+    }
+
+    expect(verdicts).not.toEqual([]);
+    expect(verdicts.filter(({code}) => code !== 'outOfRange')).toEqual([]);
 });

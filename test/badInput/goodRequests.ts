@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {nameOf, requestSchemaOf} from './requests';
 
 /** A field with no value of its own gets the first of these that it takes. */
-const PLAIN_VALUES = ['2027-01-07', '2027-01-07T09:41:00-03:00', true, 1, '1', '2026'];
+const PLAIN_VALUES = ['text', '2027-01-07', '2027-01-07T09:41:00-03:00', true, 1, '1', '2026'];
 
 /** A request that the route accepts, with every field that its schemas name. */
 export function goodRequest(route, values) {

@@ -22,6 +22,10 @@ export function placesIn(value) {
     return Object.entries(value).flatMap(([key, inner]) => [[key], ...placesIn(inner).map(place => [key, ...place])]);
 }
 
+export function valueAt(value, place) {
+    return place.reduce((outer, key) => outer[key], value);
+}
+
 /** A copy in which what was at that place has gone through `change`. */
 export function changedAt(value, [key, ...rest], change) {
     if (key === undefined) {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {BROKEN_BODIES, BROKEN_ESCAPES, DEEP_MARK, EXTREMES} from './extremes';
-import {asItArrives, changedAt, placesIn, requestSchemaOf, toMessage} from './requests';
+import {asItArrives, changedAt, placesIn, requestSchemaOf, toMessage, valueAt} from './requests';
 
 const twice = value => [value, value].flat();
 
@@ -53,6 +53,17 @@ export function extremeRequests(route, good) {
 
     const schema = requestSchemaOf(route);
     return [...requests, ...ranges].filter(request => schema.safeParse(asItArrives(request)).success);
+}
+
+/** For each date or instant in the good request's body, its `field` and the `request` that has it in another year. */
+export function requestsDatedIn(year, good) {
+    const yearOfDate = /^\d{4}(?=-\d\d-\d\d)/;
+    return placesIn(good.body)
+        .filter(place => typeof valueAt(good.body, place) === 'string' && yearOfDate.test(valueAt(good.body, place)))
+        .map(place => ({
+            field: place.join('.'),
+            request: changedAt(good, ['body', ...place], date => date.replace(yearOfDate, year)),
+        }));
 }
 
 /** The good request with anything at all in one field. */

@@ -1,16 +1,17 @@
 import {z} from 'zod';
 import {calendarEventSchema} from '../../../domain/calendar';
+import {enteredInstantSchema} from '../../../domain/dates';
 import {pageOf} from '../../../domain/lists';
 import type {Context} from '../../context';
 import {found} from '../../http/errors';
 import {sequenceQuerySchema} from '../../http/paging';
 import {type Route, staffRoute} from '../../http/route';
-import {codeParamsSchema, filledText, optionalText, plausibleInstantSchema} from '../../http/staffRecords';
+import {codeParamsSchema, filledText, optionalText} from '../../http/staffRecords';
 import {eventQueries} from './queries';
 
 const eventFieldsSchema = z.object({
     title: filledText(120),
-    start: plausibleInstantSchema,
+    start: enteredInstantSchema,
     place: filledText(200),
     description: optionalText(1000),
 });

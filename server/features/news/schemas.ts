@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {instantSchema} from '../../../domain/dates';
+import {enteredInstantSchema} from '../../../domain/dates';
 import {articleSchema} from '../../../domain/news';
 import {filledText} from '../../http/staffRecords';
 
@@ -12,7 +12,7 @@ export type StaffArticle = z.infer<typeof staffArticleSchema>;
 export const articleFieldsSchema = z.object({
     title: filledText(MAX_TITLE_LENGTH),
     body: filledText(MAX_BODY_LENGTH),
-    publishedAt: instantSchema.optional(),
+    publishedAt: enteredInstantSchema.optional(),
 });
 export type ArticleFields = z.infer<typeof articleFieldsSchema>;
 

@@ -1,12 +1,12 @@
 import {z} from 'zod';
-import {dateSchema} from '../../../domain/dates';
+import {enteredDateSchema} from '../../../domain/dates';
 import type {Context} from '../../context';
 import {type Route, staffRoute} from '../../http/route';
 import {quoteQueries} from './queries';
 
 const MAX_HOLIDAYS = 1000;
 
-const holidaysSchema = z.object({dates: z.array(dateSchema).max(MAX_HOLIDAYS)});
+const holidaysSchema = z.object({dates: z.array(enteredDateSchema).max(MAX_HOLIDAYS)});
 
 export function marketHolidayStaffRoutes(context: Context): Route[] {
     const quotes = quoteQueries(context);

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {dateSchema, DAY, instantSchema, MINUTE} from '../../../domain/dates';
+import {dateSchema, DAY, enteredDateSchema, enteredInstantSchema, MINUTE} from '../../../domain/dates';
 import {slotSchema} from '../../../domain/units';
 import {reasonSchema} from '../seedPickups/schemas';
 
@@ -31,6 +31,8 @@ export const dateRangeSchema = z.object({from: dateSchema, to: dateSchema}).supe
 export type DateRange = z.infer<typeof dateRangeSchema>;
 
 export const slotPlanSchema = dateRangeSchema.safeExtend({
+    from: enteredDateSchema,
+    to: enteredDateSchema,
     /** 1 is Monday. */
     weekdays: z.array(z.int().min(1).max(7)).min(1, 'required').max(7),
     times: z
@@ -52,7 +54,7 @@ export const slotChangeSchema = z.object({
 
 /** `to` is excluded. */
 export const closureSchema = z
-    .object({from: instantSchema, to: instantSchema, reason: reasonSchema})
+    .object({from: enteredInstantSchema, to: enteredInstantSchema, reason: reasonSchema})
     .superRefine(checkRange);
 
 export const staffSlotSchema = slotSchema.extend({closed: z.boolean()});
