@@ -56,7 +56,7 @@ tour('booking', async ({page, phone, server, texts, stop}) => {
     await page.getByRole('radio', {name: '13:30'}).click();
     await stop('change-time');
     await tap(texts.common.cancel);
-    await tap(texts.pass.changeDriver);
+    await page.getByRole('button', {name: texts.pass.changeDriver}).click();
     await stop('change-driver');
 });
 
