@@ -22,3 +22,11 @@ export function dataToShow<Data>(query: Query<Data>): Data | undefined {
     const isWithdrawn = query.error !== undefined && ['noAccess', 'notFound'].includes(failureOf(query.error).error);
     return isWithdrawn ? undefined : query.currentData;
 }
+
+/** A record as the screen before had it. */
+export type Known<Data> = Pick<Query<Data>, 'currentData' | 'fulfilledTimeStamp'>;
+
+/** Shows the known copy at once, and for as long as the server sends no newer one. */
+export function startingFrom<Data>(known: Known<Data> | undefined, query: Query<Data>): Query<Data> {
+    return query.currentData === undefined ? {...query, ...known} : query;
+}

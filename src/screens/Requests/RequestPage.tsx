@@ -3,21 +3,18 @@ import type {ReactElement} from 'react';
 import type {MemberRequest} from '../../../domain/requests';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
-import {Card} from '../../components/Card';
-import {IconTile} from '../../components/IconTile';
-import type {Query} from '../../components/queries/query';
+import {type Known, type Query, startingFrom} from '../../components/queries/query';
 import {QueryPage} from '../../components/queries/QueryPage';
-import {Row} from '../../components/Row';
 import {useFormats} from '../../hooks/useFormats';
 import {useTexts} from '../../hooks/useTexts';
 import {useSupportAction} from '../MyArea/Support/useSupportAction';
 import type {Fact, SentOutline} from './outline';
 import {OutlineView} from './OutlineView';
+import {StaffNote} from './StaffNote';
 
 export interface RequestScreenProps<Request> {
     id: string;
-    /** The request as the screen before had it. It shows at once, and stays if the signal goes. */
-    known?: Pick<Query<Request>, 'currentData' | 'fulfilledTimeStamp'>;
+    known?: Known<Request>;
 }
 
 interface RequestPageProps<Request> extends Pick<RequestScreenProps<Request>, 'known'> {
@@ -31,7 +28,7 @@ export function RequestPage<Request extends MemberRequest>({
     outlineOf,
 }: RequestPageProps<Request>): ReactElement {
     return (
-        <QueryPage query={query.currentData ? query : {...query, ...known}}>
+        <QueryPage query={startingFrom(known, query)}>
             {request => <RequestDetails request={request} outline={outlineOf(request)} />}
         </QueryPage>
     );
@@ -55,15 +52,7 @@ function RequestDetails({request, outline}: {request: MemberRequest; outline: Se
     return (
         <>
             <OutlineView {...outline} facts={facts}>
-                {request.staffNote && (
-                    <Card flush>
-                        <Row
-                            leading={<IconTile icon="message-text-outline" tone={status.tone} />}
-                            overline={texts.staffNote}
-                            title={request.staffNote}
-                        />
-                    </Card>
-                )}
+                <StaffNote note={request.staffNote} tone={status.tone} />
             </OutlineView>
             <Banner tone="info" text={status.outlook} />
             <Button kind="plain" icon="headset" {...contactSupport} />

@@ -1,15 +1,12 @@
 import type {CommitmentKind, CommitmentPage, NextCommitment} from '../../../domain/commitments';
 import {api} from '../api';
-import {BY_CURSOR, type Cursor} from '../paging';
+import {BY_CURSOR, type Cursor, pagesAt} from '../paging';
 
 export const {useCommitmentsInfiniteQuery, useNextCommitmentQuery} = api.injectEndpoints({
     endpoints: build => ({
         commitments: build.infiniteQuery<CommitmentPage, {kind?: CommitmentKind}, Cursor>({
             infiniteQueryOptions: BY_CURSOR,
-            query: ({queryArg, pageParam}) => ({
-                url: '/commitments',
-                params: {...queryArg, cursor: pageParam ?? undefined},
-            }),
+            query: pagesAt('/commitments'),
             providesTags: ['Account'],
         }),
         nextCommitment: build.query<NextCommitment, void>({

@@ -2,13 +2,13 @@ import type {FuelRequest, NewFuelRequest} from '../../../domain/fuelRequests';
 import type {Page} from '../../../domain/lists';
 import {api} from '../api';
 import {type Keyed, postOnce} from '../idempotency';
-import {BY_CURSOR, type Cursor} from '../paging';
+import {BY_CURSOR, type Cursor, pagesAt} from '../paging';
 
 export const {useFuelRequestsInfiniteQuery, useFuelRequestQuery, useRequestFuelMutation} = api.injectEndpoints({
     endpoints: build => ({
         fuelRequests: build.infiniteQuery<Page<FuelRequest>, void, Cursor>({
             infiniteQueryOptions: BY_CURSOR,
-            query: ({pageParam}) => ({url: '/fuel-requests', params: {cursor: pageParam ?? undefined}}),
+            query: pagesAt('/fuel-requests'),
             providesTags: ['FuelRequests'],
         }),
         fuelRequest: build.query<FuelRequest, string>({

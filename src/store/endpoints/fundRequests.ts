@@ -2,7 +2,7 @@ import type {FundPurpose, FundRequest, NewFundRequest} from '../../../domain/fun
 import type {ItemList, Page} from '../../../domain/lists';
 import {api} from '../api';
 import {type Keyed, postOnce} from '../idempotency';
-import {BY_CURSOR, type Cursor} from '../paging';
+import {BY_CURSOR, type Cursor, pagesAt} from '../paging';
 
 export const {useFundPurposesQuery, useFundRequestsInfiniteQuery, useFundRequestQuery, useRequestFundsMutation} =
     api.injectEndpoints({
@@ -13,10 +13,7 @@ export const {useFundPurposesQuery, useFundRequestsInfiniteQuery, useFundRequest
             }),
             fundRequests: build.infiniteQuery<Page<FundRequest>, Pick<NewFundRequest, 'holderId'>, Cursor>({
                 infiniteQueryOptions: BY_CURSOR,
-                query: ({queryArg, pageParam}) => ({
-                    url: '/fund-requests',
-                    params: {...queryArg, cursor: pageParam ?? undefined},
-                }),
+                query: pagesAt('/fund-requests'),
                 providesTags: ['FundRequests'],
             }),
             fundRequest: build.query<FundRequest, string>({

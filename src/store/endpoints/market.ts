@@ -4,7 +4,7 @@ import type {Article, Headline} from '../../../domain/news';
 import {type Quote, quoteSchema} from '../../../domain/quotes';
 import type {Query} from '../../components/queries/query';
 import {api} from '../api';
-import {BY_CURSOR, type Cursor} from '../paging';
+import {BY_CURSOR, type Cursor, pagesAt} from '../paging';
 import {savedList} from '../saved/savedList';
 import {useSaved} from '../saved/useSaved';
 
@@ -14,7 +14,7 @@ const marketApi = api.injectEndpoints({
         exchangeRates: build.query<ExchangeRates, void>({query: () => '/exchange-rates', providesTags: ['Market']}),
         news: build.infiniteQuery<Page<Headline>, void, Cursor>({
             infiniteQueryOptions: BY_CURSOR,
-            query: ({pageParam}) => ({url: '/news', params: {cursor: pageParam ?? undefined}}),
+            query: pagesAt('/news'),
         }),
         article: build.query<Article, string>({query: id => `/news/${id}`}),
     }),

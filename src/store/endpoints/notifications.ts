@@ -1,7 +1,7 @@
 import type {NotificationPage} from '../../../domain/notifications';
 import {api} from '../api';
 import type {RootState} from '../createStore';
-import {BY_CURSOR, type Cursor} from '../paging';
+import {BY_CURSOR, type Cursor, pagesAt} from '../paging';
 
 export const notificationsApi = api.injectEndpoints({
     endpoints: build => ({
@@ -12,7 +12,7 @@ export const notificationsApi = api.injectEndpoints({
         }),
         notifications: build.infiniteQuery<NotificationPage, void, Cursor>({
             infiniteQueryOptions: BY_CURSOR,
-            query: ({pageParam}) => ({url: '/notifications', params: {cursor: pageParam ?? undefined}}),
+            query: pagesAt('/notifications'),
             providesTags: [{type: 'Notifications', id: 'list'}],
         }),
         markRead: build.mutation<null, string>({

@@ -2,14 +2,14 @@ import type {ItemList} from '../../../domain/lists';
 import type {LoadFilter, LoadPage, NearbyUnit} from '../../../domain/reception';
 import type {Position} from '../../../domain/units';
 import {api} from '../api';
-import {BY_CURSOR, type Cursor} from '../paging';
+import {BY_CURSOR, type Cursor, pagesAt} from '../paging';
 
 export const {useLoadsInfiniteQuery, useNearestUnitsQuery} = api.injectEndpoints({
     endpoints: build => ({
         loads: build.infiniteQuery<LoadPage, LoadFilter, Cursor>({
             // A poll must not cut short a list that the member has scrolled.
             infiniteQueryOptions: {...BY_CURSOR, refetchCachedPages: true},
-            query: ({queryArg, pageParam}) => ({url: '/loads', params: {...queryArg, cursor: pageParam ?? undefined}}),
+            query: pagesAt('/loads'),
             providesTags: ['Harvest', 'Grants'],
             // Otherwise going back to an earlier filter would show loads whose grant has been revoked since.
             keepUnusedDataFor: 0,

@@ -1,13 +1,13 @@
 import type {Page} from '../../../domain/lists';
 import type {Reservation} from '../../../domain/reservations';
 import {api} from '../api';
-import {BY_CURSOR, type Cursor} from '../paging';
+import {BY_CURSOR, type Cursor, pagesAt} from '../paging';
 
 export const {useReservationsInfiniteQuery} = api.injectEndpoints({
     endpoints: build => ({
         reservations: build.infiniteQuery<Page<Reservation>, void, Cursor>({
             infiniteQueryOptions: BY_CURSOR,
-            query: ({pageParam}) => ({url: '/reservations', params: {cursor: pageParam ?? undefined}}),
+            query: pagesAt('/reservations'),
             providesTags: ['Account'],
         }),
     }),

@@ -4,7 +4,7 @@ import {type NewPickup, type Pickup, type PickupChange, pickupSchema} from '../.
 import {api} from '../api';
 import type {AppDispatch, AppThunk} from '../createStore';
 import {type Keyed, postOnce} from '../idempotency';
-import {BY_CURSOR, type Cursor} from '../paging';
+import {BY_CURSOR, type Cursor, pagesAt} from '../paging';
 import {savedList} from '../saved/savedList';
 
 export const savedPickups = savedList('pickups', pageOf(pickupSchema));
@@ -13,7 +13,7 @@ const pickupListApi = api.injectEndpoints({
     endpoints: build => ({
         pickups: build.infiniteQuery<Page<Pickup>, void, Cursor>({
             infiniteQueryOptions: BY_CURSOR,
-            query: ({pageParam}) => ({url: '/seed-pickups', params: {cursor: pageParam ?? undefined}}),
+            query: pagesAt('/seed-pickups'),
             providesTags: ['Pickups'],
         }),
     }),

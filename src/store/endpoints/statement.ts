@@ -1,7 +1,7 @@
 import {type Period, type Statement, statementSchema} from '../../../domain/statement';
 import type {Query} from '../../components/queries/query';
 import {api} from '../api';
-import {BY_CURSOR, type Cursor} from '../paging';
+import {BY_CURSOR, type Cursor, pagesAt} from '../paging';
 import {savedList} from '../saved/savedList';
 import {useSavedPages} from '../saved/useSaved';
 
@@ -13,10 +13,7 @@ const statementApi = api.injectEndpoints({
     endpoints: build => ({
         statement: build.infiniteQuery<Statement, StatementFilter, Cursor>({
             infiniteQueryOptions: BY_CURSOR,
-            query: ({queryArg, pageParam}) => ({
-                url: '/statement',
-                params: {...queryArg, cursor: pageParam ?? undefined},
-            }),
+            query: pagesAt('/statement'),
             providesTags: ['Account'],
         }),
     }),

@@ -2,7 +2,7 @@ import type {ItemList, Page} from '../../../domain/lists';
 import type {BankAccount, NewTransfer, Transfer} from '../../../domain/transfers';
 import {api} from '../api';
 import {type Keyed, postOnce} from '../idempotency';
-import {BY_CURSOR, type Cursor} from '../paging';
+import {BY_CURSOR, type Cursor, pagesAt} from '../paging';
 
 export const {useBankAccountsQuery, useTransfersInfiniteQuery, useTransferQuery, useSendTransferMutation} =
     api.injectEndpoints({
@@ -13,7 +13,7 @@ export const {useBankAccountsQuery, useTransfersInfiniteQuery, useTransferQuery,
             }),
             transfers: build.infiniteQuery<Page<Transfer>, void, Cursor>({
                 infiniteQueryOptions: BY_CURSOR,
-                query: ({pageParam}) => ({url: '/transfers', params: {cursor: pageParam ?? undefined}}),
+                query: pagesAt('/transfers'),
                 providesTags: ['Account'],
             }),
             transfer: build.query<Transfer, string>({query: id => `/transfers/${id}`, providesTags: ['Account']}),

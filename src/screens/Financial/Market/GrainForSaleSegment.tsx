@@ -5,12 +5,14 @@ import {IconTile} from '../../../components/IconTile';
 import {QueryList} from '../../../components/queries/QueryList';
 import {Row} from '../../../components/Row';
 import {Text} from '../../../components/Text';
+import {useFormats} from '../../../hooks/useFormats';
 import {useTexts} from '../../../hooks/useTexts';
 import {useGrainForSaleQuery} from '../../../store/endpoints/grainStock';
 import {useGrainWording} from '../../Operational/GrainStock/useGrainWording';
 
 export function GrainForSaleSegment(): ReactElement {
     const texts = useTexts().grainForSale;
+    const formats = useFormats();
     const wording = useGrainWording();
     const grain = useGrainForSaleQuery();
 
@@ -27,7 +29,7 @@ export function GrainForSaleSegment(): ReactElement {
                     subtitle={wording.bags(toThousandths(tonnes))}
                     trailing={
                         <>
-                            <Text variant="section">{wording.tonnes(toThousandths(tonnes))} t</Text>
+                            <Text variant="section">{formats.quantity(tonnes, 't')}</Text>
                             <Caption>{texts.available}</Caption>
                         </>
                     }

@@ -2,19 +2,20 @@ import type {ReactElement} from 'react';
 import type {Transfer} from '../../../../domain/transfers';
 import {Banner} from '../../../components/Banner';
 import {FactRow} from '../../../components/FactRow';
-import {dataToShow, type Query} from '../../../components/queries/query';
+import {dataToShow, startingFrom} from '../../../components/queries/query';
 import {QueryPage} from '../../../components/queries/QueryPage';
 import {RecordHeader} from '../../../components/RecordHeader';
 import {RowGroup} from '../../../components/RowGroup';
 import {useTexts} from '../../../hooks/useTexts';
 import {useTransferQuery} from '../../../store/endpoints/transfers';
 import type {RequestScreenProps} from '../../Requests/RequestPage';
+import {StaffNote} from '../../Requests/StaffNote';
 import {ShareReceiptButton} from './ShareReceiptButton';
 import {useTransferOutline} from './useTransferOutline';
 
 export function ReceiptScreen({id, known}: RequestScreenProps<Transfer>): ReactElement {
     const fetched = useTransferQuery(id);
-    const query: Query<Transfer> = fetched.currentData ? fetched : {...fetched, ...known};
+    const query = startingFrom(known, fetched);
     const shown = dataToShow(query);
 
     return (
@@ -25,7 +26,7 @@ export function ReceiptScreen({id, known}: RequestScreenProps<Transfer>): ReactE
 }
 
 function Receipt({transfer}: {transfer: Transfer}): ReactElement {
-    const {receipt: texts, requests} = useTexts();
+    const texts = useTexts().receipt;
     const outlineOf = useTransferOutline();
     const {figure, status, facts} = outlineOf(transfer);
     const isRejected = transfer.status === 'rejected';
@@ -39,14 +40,7 @@ function Receipt({transfer}: {transfer: Transfer}): ReactElement {
                 figure={figure}
                 status={status}
             />
-            {transfer.staffNote !== null && (
-                <Banner
-                    tone={status.tone}
-                    icon="message-text-outline"
-                    lead={requests.staffNote}
-                    text={transfer.staffNote}
-                />
-            )}
+            <StaffNote note={transfer.staffNote} tone={status.tone} />
             <RowGroup>
                 {facts.map(fact => (
                     <FactRow key={fact.label} {...fact} />

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import type {Load} from '../../../../domain/reception';
 import type {Ticket} from '../../../../domain/tickets';
+import {startingFrom} from '../../../components/queries/query';
 import {QueryPage} from '../../../components/queries/QueryPage';
 import {useTexts} from '../../../hooks/useTexts';
 import {useTitle} from '../../../navigation/topBar';
@@ -23,12 +24,7 @@ export function TicketScreen({ticket: listed, asOf}: ListedTicket): ReactElement
     useTitle(texts.title(listed.number));
 
     return (
-        <QueryPage
-            query={{
-                ...query,
-                currentData: query.currentData ?? listed,
-                fulfilledTimeStamp: query.fulfilledTimeStamp ?? asOf,
-            }}>
+        <QueryPage query={startingFrom({currentData: listed, fulfilledTimeStamp: asOf}, query)}>
             {ticket => (
                 <>
                     <TicketSummary ticket={ticket} />
