@@ -37,7 +37,7 @@ export function Banner({tone, icon = ICONS[tone], lead, text, action}: BannerPro
     return (
         <View style={[styles.banner, {backgroundColor: colors[`${tone}Tint`]}]}>
             <Icon name={icon} color={tone} size={20} />
-            <View style={[layout.fill, layout.spread]}>
+            <View style={[layout.spread, styles.body]}>
                 <Text variant="caption" color={tone} role={tone === 'error' ? 'alert' : undefined} style={styles.text}>
                     {lead && (
                         <Text variant="label" color={tone}>
@@ -66,7 +66,9 @@ const styles = StyleSheet.create({
         borderRadius: SIZES.fieldRadius,
         paddingHorizontal: 14,
     },
-    text: {flexGrow: 1, flexShrink: 1, flexBasis: 160, paddingVertical: 11},
-    action: {minHeight: SIZES.touchTarget, minWidth: SIZES.touchTarget, justifyContent: 'center'},
+    body: {flex: 1, rowGap: 4, paddingVertical: 11},
+    text: {flexGrow: 1, flexShrink: 1, flexBasis: 160},
+    // The touch target reaches into the banner's padding.
+    action: {marginVertical: -11, minHeight: SIZES.touchTarget, minWidth: SIZES.touchTarget, justifyContent: 'center'},
     actionLabel: {textDecorationLine: 'underline'},
 });

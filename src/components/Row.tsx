@@ -57,10 +57,9 @@ const styles = StyleSheet.create({
         flexDirection: 'row',
         flexWrap: 'wrap',
         alignItems: 'center',
-        justifyContent: 'flex-end',
         columnGap: 8,
         rowGap: 4,
     },
-    words: {flexGrow: 1, flexShrink: 1, flexBasis: 112},
+    words: {flexGrow: 1, flexShrink: 1, flexBasis: 100},
     trailing: {maxWidth: '100%', alignItems: 'flex-end', gap: 1},
 });

@@ -18,7 +18,9 @@ export function AboutTheApp(): ReactElement {
     return (
         <View>
             {cannotOpen && <Banner tone="info" text={texts.cannotOpen(config.privacyPolicyUrl)} />}
-            <Button kind="plain" icon="open-in-new" label={texts.title} onPress={openPolicy} />
+            {config.privacyPolicyUrl !== '' && (
+                <Button kind="plain" icon="open-in-new" label={texts.title} onPress={openPolicy} />
+            )}
             <Caption align="center">{common.version(device.appVersion)}</Caption>
         </View>
     );

@@ -7,6 +7,7 @@ import {useServices} from '../../hooks/useServices';
 import {useTexts} from '../../hooks/useTexts';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useScreenInsets} from '../../navigation/useScreenInsets';
+import {layout} from '../../styles/layout';
 import {SIZES} from '../../styles/theme';
 import {FarmPicture, SearchPicture, ShieldPicture, TruckPicture} from './illustrations';
 import {OnboardingCard} from './OnboardingCard';
@@ -42,15 +43,11 @@ export function OnboardingScreen(): ReactElement {
     }
 
     return (
-        <ScrollView
-            contentContainerStyle={[
-                styles.screen,
-                {paddingTop: insets.top, paddingBottom: Math.max(insets.bottom, SIZES.margin)},
-            ]}>
+        <View style={[layout.fill, {paddingTop: insets.top, paddingBottom: Math.max(insets.bottom, SIZES.margin)}]}>
             <View style={styles.skip}>
                 <Button kind="plain" label={texts.skip} onPress={finish} />
             </View>
-            <View>
+            <ScrollView>
                 <ScrollView
                     ref={pager}
                     horizontal
@@ -67,20 +64,19 @@ export function OnboardingScreen(): ReactElement {
                         />
                     ))}
                 </ScrollView>
-            </View>
-            <View style={styles.progress}>
-                <StepBar step={current + 1} steps={CARDS.length} />
-            </View>
+                <View style={styles.progress}>
+                    <StepBar step={current + 1} steps={CARDS.length} />
+                </View>
+            </ScrollView>
             <View style={styles.next}>
                 <Button label={texts.next} onPress={next} />
             </View>
-        </ScrollView>
+        </View>
     );
 }
 
 const styles = StyleSheet.create({
-    screen: {flexGrow: 1},
     skip: {alignItems: 'flex-end', paddingHorizontal: 10, paddingVertical: 4},
-    progress: {flexGrow: 1, alignSelf: 'center', width: 88, paddingVertical: 28},
+    progress: {alignSelf: 'center', width: 88, paddingVertical: 20},
     next: {paddingHorizontal: SIZES.margin},
 });

@@ -82,8 +82,8 @@ const useStyles = makeStyles(({colors}) => ({
     stepper: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
     step: {justifyContent: 'center', borderRadius: SIZES.fieldRadius, backgroundColor: colors.primaryTint},
     box: {
-        flexGrow: 1,
-        flexBasis: 130,
+        flexGrow: 100,
+        flexBasis: 112,
         flexDirection: 'row',
         alignItems: 'center',
         borderColor: colors.outline,
@@ -93,7 +93,9 @@ const useStyles = makeStyles(({colors}) => ({
     wrong: {borderColor: colors.error},
     input: {paddingLeft: 4, paddingRight: 6, fontFamily: FONTS.bold, fontSize: 22, textAlign: 'right'},
     measure: {minWidth: '42%', paddingRight: 8},
+    // It grows only when a narrow screen gives it a line of its own.
     all: {
+        flexGrow: 1,
         minWidth: SIZES.control,
         minHeight: SIZES.touchTarget,
         alignItems: 'center',
