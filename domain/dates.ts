@@ -29,6 +29,15 @@ export function toInstant(epochMilliseconds: number): string {
     return new Date(epochMilliseconds).toISOString();
 }
 
+export function toInstantOrNull(epochMilliseconds: number | null): string | null {
+    return epochMilliseconds === null ? null : toInstant(epochMilliseconds);
+}
+
+/** `2027-01-12T08:00:00-03:00`, which `atItsOffset` reads back. */
+export function toOffsetInstant(moment: DateTime): string {
+    return moment.toFormat("yyyy-MM-dd'T'HH:mm:ssZZ", {numberingSystem: 'latn'});
+}
+
 export function toDate(moment: DateTime): string {
     return moment.toFormat('yyyy-MM-dd', {numberingSystem: 'latn'});
 }

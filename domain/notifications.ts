@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {instantSchema} from './dates';
 import {pageOf} from './lists';
 
-export const notificationSchema = z.object({
+const notificationSchema = z.object({
     id: z.string(),
     title: z.string(),
     body: z.string(),

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {pageOf} from './lists';
+import {referenceSchema} from './requests';
 import {LOAD_STATUSES, ticketSchema} from './tickets';
 import {unitPlaceSchema} from './units';
 
@@ -13,7 +14,7 @@ export type StatusFilter = (typeof STATUS_FILTERS)[number];
 
 export const loadFilterSchema = z.object({
     family: z.stringbool().optional(),
-    holderId: z.string().min(1).max(100).optional(),
+    holderId: referenceSchema.optional(),
     status: z.enum(STATUS_FILTERS).optional(),
 });
 export type LoadFilter = z.infer<typeof loadFilterSchema>;

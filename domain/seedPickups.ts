@@ -3,7 +3,8 @@ import {z} from 'zod';
 import {productCodeSchema} from './balances';
 import {instantSchema} from './dates';
 import {MAX_QUANTITY, MEASURES} from './quantities';
-import {slotIdSchema, slotSchema, unitPlaceSchema} from './units';
+import {referenceSchema} from './requests';
+import {slotSchema, unitPlaceSchema} from './units';
 
 export const MAX_OPEN_PICKUPS = 10;
 export const MAX_ITEMS = 50;
@@ -37,12 +38,12 @@ const bookedItemSchema = z.object({
 });
 
 export const newPickupSchema = driverSchema.extend({
-    slotId: slotIdSchema,
+    slotId: referenceSchema,
     items: z.array(bookedItemSchema).min(1, 'required').max(MAX_ITEMS),
 });
 export type NewPickup = z.infer<typeof newPickupSchema>;
 
-export const pickupChangeSchema = driverSchema.extend({slotId: slotIdSchema.optional()});
+export const pickupChangeSchema = driverSchema.extend({slotId: referenceSchema.optional()});
 export type PickupChange = z.infer<typeof pickupChangeSchema>;
 
 export const pickupItemSchema = bookedItemSchema.extend({

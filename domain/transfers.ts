@@ -18,7 +18,7 @@ export function accountName({label, lastDigits}: Pick<BankAccount, 'label' | 'la
     return `${label} · ••${lastDigits}`;
 }
 
-export const transferDraftSchema = z.object({
+const transferDraftSchema = z.object({
     bankAccountId: referenceSchema,
     amountCents: amountCentsSchema,
     note: z

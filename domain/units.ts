@@ -2,7 +2,6 @@ import {z} from 'zod';
 import {instantSchema} from './dates';
 
 export const unitCodeSchema = z.string().trim().min(1).max(40);
-export const slotIdSchema = z.string().min(1).max(100);
 
 export const positionSchema = z.object({
     latitude: z.number().min(-90).max(90),

@@ -17,7 +17,7 @@ const DISCOUNT_RULES = {
 };
 export type DiscountCause = keyof typeof DISCOUNT_RULES;
 
-export interface DiscountRate {
+interface DiscountRate {
     limitPct: number;
     pointsOver: number;
     pctOfNet: number;

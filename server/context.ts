@@ -10,7 +10,11 @@ export interface Context {
     settings: Settings;
 }
 
-/** The date at the cooperative, wherever the server or the member may be. */
-export function today({clock, settings}: Context): string {
-    return toDate(DateTime.fromMillis(clock(), {zone: settings.TIME_ZONE}));
+/** The present moment at the cooperative, wherever the server or the member may be. */
+export function localNow({clock, settings}: Context): DateTime {
+    return DateTime.fromMillis(clock(), {zone: settings.TIME_ZONE});
+}
+
+export function today(context: Context): string {
+    return toDate(localNow(context));
 }

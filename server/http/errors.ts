@@ -22,7 +22,7 @@ export const REFUSALS = {
     locked: {status: 429, message: 'Too many wrong attempts. Try again later.'},
     tooManyRequests: {status: 429, message: 'Too many requests. Try again later.'},
 };
-export type RefusalCode = keyof typeof REFUSALS;
+type RefusalCode = keyof typeof REFUSALS;
 
 export interface FileProblem {
     line: number;

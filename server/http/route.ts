@@ -53,7 +53,7 @@ interface Contract<Params, Query, Body, Reply> {
     middleware?: RequestHandler;
 }
 
-export interface PublicRoute<Params = unknown, Query = unknown, Body = unknown, Reply = unknown> extends Contract<
+interface PublicRoute<Params = unknown, Query = unknown, Body = unknown, Reply = unknown> extends Contract<
     Params,
     Query,
     Body,
@@ -62,7 +62,7 @@ export interface PublicRoute<Params = unknown, Query = unknown, Body = unknown, 
     handle(input: Input<Params, Query, Body>): NoInfer<Reply> | Promise<NoInfer<Reply>>;
 }
 
-export interface MemberRoute<Params = unknown, Query = unknown, Body = unknown, Reply = unknown> extends Contract<
+interface MemberRoute<Params = unknown, Query = unknown, Body = unknown, Reply = unknown> extends Contract<
     Params,
     Query,
     Body,
@@ -80,7 +80,7 @@ export interface IdempotentRoute<Body = unknown, Reply = unknown> extends Contra
     handle(input: Input<unknown, unknown, Body> & MemberCaller): NoInfer<Reply>;
 }
 
-export interface StaffRoute<
+interface StaffRoute<
     Params = unknown,
     Query = unknown,
     Body = unknown,

@@ -7,7 +7,7 @@ import {clientOf} from './client';
 const FIRST_REGISTRATION = 1001;
 
 /** A valid individual tax number that is the same for a registration on every run. */
-export function taxIdFor(registration) {
+function taxIdFor(registration) {
     const stem = String(registration).padStart(9, '3');
     const candidates = Array.from({length: 100}, (_, digits) => stem + String(digits).padStart(2, '0'));
     return candidates.find(candidate => isValidIdentifier('individual', candidate));

@@ -1,6 +1,6 @@
 import type {Layout, Options} from 'react-native-navigation';
 
-export interface LayoutNode {
+interface LayoutNode {
     id: string;
     /** Never repeats, as an id may, so that a screen that is set again is mounted again. */
     key: string;
@@ -12,7 +12,7 @@ export interface Screen extends LayoutNode {
     passProps: object;
 }
 
-export interface Stack extends LayoutNode {
+interface Stack extends LayoutNode {
     screens: Screen[];
 }
 

@@ -1,10 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import {DateTime} from 'luxon';
 import type {CalendarEvent} from '../../../domain/calendar';
+import {toOffsetInstant} from '../../../domain/dates';
 import type {Page} from '../../../domain/lists';
 import type {Context} from '../../context';
 import {found} from '../../http/errors';
-import {PAGE_LIMIT, toPage} from '../../http/paging';
+import {PAGE_LIMIT, toSequencePage} from '../../http/paging';
 
 interface EventRow extends Omit<CalendarEvent, 'start'> {
     sequence: number;
@@ -16,7 +17,7 @@ interface EventQueries {
     inMonth(month: string): CalendarEvent[];
     page(cursor: number): Page<CalendarEvent>;
     save(event: Omit<CalendarEvent, 'id'>): CalendarEvent;
-    remove(code: string): {code: string} | undefined;
+    remove(code: string): void;
 }
 
 const COLUMNS = 'sequence, id, code, title, starts_at AS startsAt, place, description';
@@ -36,12 +37,10 @@ export function eventQueries({db, settings}: Context): EventQueries {
         SET title = :title, starts_at = :startsAt, place = :place, description = :description
         RETURNING ${COLUMNS}
     `);
-    const deleteEvent = db.prepare<{code: string}, {code: string}>(`
-        DELETE FROM calendar_events WHERE code = :code RETURNING code
-    `);
+    const deleteEvent = db.prepare<{code: string}>('DELETE FROM calendar_events WHERE code = :code RETURNING code');
 
     function toEvent({id, code, title, startsAt, place, description}: EventRow): CalendarEvent {
-        const start = DateTime.fromMillis(startsAt, {zone}).toFormat("yyyy-MM-dd'T'HH:mm:ssZZ");
+        const start = toOffsetInstant(DateTime.fromMillis(startsAt, {zone}));
         return {id, code, title, start, place, description};
     }
 
@@ -50,9 +49,11 @@ export function eventQueries({db, settings}: Context): EventQueries {
             const first = DateTime.fromISO(month, {zone});
             return selectBetween.all({from: first.toMillis(), to: first.endOf('month').toMillis()}).map(toEvent);
         },
-        page: cursor => toPage(selectPage.all({cursor}), row => row.sequence, toEvent),
+        page: cursor => toSequencePage(selectPage.all({cursor}), toEvent),
         save: ({start, ...event}) =>
             toEvent(found(saveEvent.get({...event, id: randomUUID(), startsAt: Date.parse(start)}))),
-        remove: code => deleteEvent.get({code}),
+        remove(code) {
+            found(deleteEvent.get({code}));
+        },
     };
 }

@@ -1,13 +1,12 @@
 import {z} from 'zod';
-import {calendarEventSchema, monthSchema} from '../../../domain/calendar';
+import {calendarEventSchema, monthSchema, toMonth} from '../../../domain/calendar';
 import {listOf} from '../../../domain/lists';
-import {type Context, today} from '../../context';
+import {type Context, localNow} from '../../context';
 import {memberRoute, type Route} from '../../http/route';
 import {eventQueries} from './queries';
 
 export function calendarRoutes(context: Context): Route[] {
     const events = eventQueries(context);
-    const thisMonth = (): string => today(context).slice(0, 'YYYY-MM'.length);
 
     return [
         memberRoute({
@@ -16,7 +15,7 @@ export function calendarRoutes(context: Context): Route[] {
             summary: "The cooperative's events in a month, by default this one, soonest first",
             query: z.object({month: monthSchema.optional()}),
             reply: listOf(calendarEventSchema),
-            handle: ({query}) => ({items: events.inMonth(query.month ?? thisMonth())}),
+            handle: ({query}) => ({items: events.inMonth(query.month ?? toMonth(localNow(context)))}),
         }),
     ];
 }

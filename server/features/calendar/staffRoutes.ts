@@ -3,7 +3,6 @@ import {calendarEventSchema} from '../../../domain/calendar';
 import {enteredInstantSchema} from '../../../domain/dates';
 import {pageOf} from '../../../domain/lists';
 import type {Context} from '../../context';
-import {found} from '../../http/errors';
 import {sequenceQuerySchema} from '../../http/paging';
 import {type Route, staffRoute} from '../../http/route';
 import {codeParamsSchema, filledText, optionalText} from '../../http/staffRecords';
@@ -42,9 +41,7 @@ export function calendarStaffRoutes(context: Context): Route[] {
             path: '/admin/events/:code',
             summary: 'Remove an event',
             params: codeParamsSchema,
-            handle({params}) {
-                found(events.remove(params.code));
-            },
+            handle: ({params}) => events.remove(params.code),
         }),
     ];
 }

@@ -6,7 +6,7 @@ import {found} from '../../http/errors';
 interface ExternalLinkQueries {
     list(): ExternalLink[];
     save(link: Omit<ExternalLink, 'id'>): ExternalLink;
-    remove(code: string): {code: string} | undefined;
+    remove(code: string): void;
 }
 
 const COLUMNS = 'id, code, title, url, position AS "order", topic, description';
@@ -20,13 +20,13 @@ export function externalLinkQueries({db}: Context): ExternalLinkQueries {
         SET title = :title, url = :url, position = :order, topic = :topic, description = :description
         RETURNING ${COLUMNS}
     `);
-    const deleteLink = db.prepare<{code: string}, {code: string}>(`
-        DELETE FROM external_links WHERE code = :code RETURNING code
-    `);
+    const deleteLink = db.prepare<{code: string}>('DELETE FROM external_links WHERE code = :code RETURNING code');
 
     return {
         list: () => selectLinks.all(),
         save: link => found(saveLink.get({...link, id: randomUUID()})),
-        remove: code => deleteLink.get({code}),
+        remove(code) {
+            found(deleteLink.get({code}));
+        },
     };
 }

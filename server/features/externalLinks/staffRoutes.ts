@@ -2,7 +2,6 @@ import {z} from 'zod';
 import {externalLinkSchema, LINK_TOPICS} from '../../../domain/externalLinks';
 import {listOf} from '../../../domain/lists';
 import type {Context} from '../../context';
-import {found} from '../../http/errors';
 import {type Route, staffRoute} from '../../http/route';
 import {codeParamsSchema, filledText, optionalText} from '../../http/staffRecords';
 import {externalLinkQueries} from './queries';
@@ -51,9 +50,7 @@ export function externalLinkStaffRoutes(context: Context): Route[] {
             path: '/admin/links/:code',
             summary: 'Remove the link to an external platform',
             params: codeParamsSchema,
-            handle({params}) {
-                found(links.remove(params.code));
-            },
+            handle: ({params}) => links.remove(params.code),
         }),
     ];
 }

@@ -3,7 +3,7 @@ import type {FuelRequest, FuelStatus, NewFuelRequest} from '../../../domain/fuel
 import type {Page} from '../../../domain/lists';
 import type {Context} from '../../context';
 import {found} from '../../http/errors';
-import {PAGE_LIMIT, toPage} from '../../http/paging';
+import {PAGE_LIMIT, toSequencePage} from '../../http/paging';
 import {queueReader, type ReadQueue} from '../queues/queueReader';
 import {type Move, REQUEST_COLUMNS} from '../queues/requestRows';
 import {type FuelRequestRow, type QueuedFuelRequest, toFuelRequest, toQueuedFuelRequest} from './rows';
@@ -53,7 +53,7 @@ export function fuelRequestQueries(context: Context): FuelRequestQueries {
             insertRequest.run({...request, id, memberId, now: clock()});
             return toFuelRequest(byId(id));
         },
-        pageOf: (memberId, cursor) => toPage(selectPage.all({memberId, cursor}), row => row.sequence, toFuelRequest),
+        pageOf: (memberId, cursor) => toSequencePage(selectPage.all({memberId, cursor}), toFuelRequest),
         own: (memberId, id) => toFuelRequest(found(selectOwn.get({memberId, id}))),
         queue: queueReader(context, SELECT_REQUESTS, toQueuedFuelRequest),
         byId,

@@ -2,10 +2,10 @@ import {fuelRequestSchema, newFuelRequestSchema} from '../../../domain/fuelReque
 import {pageOf} from '../../../domain/lists';
 import type {Context} from '../../context';
 import {invalid} from '../../http/errors';
+import {idParamsSchema} from '../../http/idParams';
 import {sequenceQuerySchema} from '../../http/paging';
 import {idempotentRoute, memberRoute, type Route} from '../../http/route';
 import {farmQueries} from '../farms/queries';
-import {requestParamsSchema} from '../queues/requestRows';
 import {fuelRequestQueries} from './queries';
 
 export function fuelRequestRoutes(context: Context): Route[] {
@@ -37,7 +37,7 @@ export function fuelRequestRoutes(context: Context): Route[] {
             method: 'get',
             path: '/fuel-requests/:id',
             summary: 'One fuel request',
-            params: requestParamsSchema,
+            params: idParamsSchema,
             reply: fuelRequestSchema,
             handle: ({memberId, params}) => requests.own(memberId, params.id),
         }),

@@ -1,10 +1,10 @@
 import {type FuelStatus, fuelStatusSchema} from '../../../domain/fuelRequests';
 import {pageOf} from '../../../domain/lists';
 import type {Context} from '../../context';
+import {idParamsSchema} from '../../http/idParams';
 import {type Route, staffRoute} from '../../http/route';
 import {notifier} from '../notifications/notifier';
 import {checkMove, type Moves, moveSchema, queueQuerySchema} from '../queues/queues';
-import {requestParamsSchema} from '../queues/requestRows';
 import {fuelRequestNotice} from './notices';
 import {fuelRequestQueries} from './queries';
 import {queuedFuelRequestSchema, toQueuedFuelRequest} from './rows';
@@ -33,7 +33,7 @@ export function fuelRequestStaffRoutes(context: Context): Route[] {
             method: 'patch',
             path: '/admin/fuel-requests/:id',
             summary: 'Schedule a fuel request, mark a scheduled one delivered, or cancel one before delivery',
-            params: requestParamsSchema,
+            params: idParamsSchema,
             body: moveSchema(fuelStatusSchema),
             reply: queuedFuelRequestSchema,
             handle({params, body}) {

@@ -2,7 +2,6 @@ import {z} from 'zod';
 import {fundPurposeSchema} from '../../../domain/fundRequests';
 import {listOf} from '../../../domain/lists';
 import type {Context} from '../../context';
-import {found} from '../../http/errors';
 import {type Route, staffRoute} from '../../http/route';
 import {codeParamsSchema, filledText} from '../../http/staffRecords';
 import {fundPurposeQueries} from './queries';
@@ -36,9 +35,7 @@ export function fundPurposeStaffRoutes(context: Context): Route[] {
             path: '/admin/fund-purposes/:code',
             summary: 'Stop offering a purpose. Requests already made keep it',
             params: codeParamsSchema,
-            handle({params}) {
-                found(purposes.remove(params.code));
-            },
+            handle: ({params}) => purposes.remove(params.code),
         }),
     ];
 }

@@ -3,7 +3,7 @@ import type {FundRequest, FundStatus} from '../../../domain/fundRequests';
 import type {Page} from '../../../domain/lists';
 import type {Context} from '../../context';
 import {found} from '../../http/errors';
-import {PAGE_LIMIT, toPage} from '../../http/paging';
+import {PAGE_LIMIT, toSequencePage} from '../../http/paging';
 import {queueReader, type ReadQueue} from '../queues/queueReader';
 import {type Move, REQUEST_COLUMNS} from '../queues/requestRows';
 import {type FundRequestRow, type FundTerms, type QueuedFundRequest, toFundRequest, toQueuedFundRequest} from './rows';
@@ -56,7 +56,7 @@ export function fundRequestQueries(context: Context): FundRequestQueries {
             insertRequest.run({...request, id, now: clock()});
             return toFundRequest(byId(id));
         },
-        pageOf: filter => toPage(selectPage.all(filter), row => row.sequence, toFundRequest),
+        pageOf: filter => toSequencePage(selectPage.all(filter), toFundRequest),
         seenBy: (memberId, id) => found(selectSeen.get({memberId, id})),
         queue: queueReader(context, SELECT_REQUESTS, toQueuedFundRequest),
         byId,

@@ -3,12 +3,12 @@ import {pageOf} from '../../../domain/lists';
 import {referenceSchema} from '../../../domain/requests';
 import {type Context, today} from '../../context';
 import {invalid} from '../../http/errors';
+import {idParamsSchema} from '../../http/idParams';
 import {sequenceQuerySchema} from '../../http/paging';
 import {idempotentRoute, memberRoute, type Route} from '../../http/route';
 import {fundPurposeQueries} from '../fundPurposes/queries';
 import {grantChecks} from '../grants/grantChecks';
 import {notifier} from '../notifications/notifier';
-import {requestParamsSchema} from '../queues/requestRows';
 import {fundRequestNotice} from './notices';
 import {fundRequestQueries} from './queries';
 import {toFundRequest} from './rows';
@@ -57,7 +57,7 @@ export function fundRequestRoutes(context: Context): Route[] {
             method: 'get',
             path: '/fund-requests/:id',
             summary: 'One fund request',
-            params: requestParamsSchema,
+            params: idParamsSchema,
             reply: fundRequestSchema,
             handle({memberId, params}) {
                 const row = requests.seenBy(memberId, params.id);

@@ -1,11 +1,11 @@
 import {type FundStatus, fundStatusSchema} from '../../../domain/fundRequests';
 import {pageOf} from '../../../domain/lists';
 import type {Context} from '../../context';
+import {idParamsSchema} from '../../http/idParams';
 import {type Route, staffRoute} from '../../http/route';
 import {grantChecks} from '../grants/grantChecks';
 import {notifier} from '../notifications/notifier';
 import {checkMove, type Moves, moveSchema, queueQuerySchema} from '../queues/queues';
-import {requestParamsSchema} from '../queues/requestRows';
 import {fundRequestNotice} from './notices';
 import {fundRequestQueries} from './queries';
 import {queuedFundRequestSchema, toQueuedFundRequest} from './rows';
@@ -30,7 +30,7 @@ export function fundRequestStaffRoutes(context: Context): Route[] {
             method: 'patch',
             path: '/admin/fund-requests/:id',
             summary: 'Approve or reject a fund request, or mark an approved one paid',
-            params: requestParamsSchema,
+            params: idParamsSchema,
             body: moveSchema(fundStatusSchema),
             reply: queuedFundRequestSchema,
             handle({params, body}) {

@@ -4,35 +4,32 @@ import type {Page} from '../../../domain/lists';
 import type {Article, Headline} from '../../../domain/news';
 import type {Context} from '../../context';
 import {found} from '../../http/errors';
-import {PAGE_LIMIT, toPage} from '../../http/paging';
-import {type ArticleFields, cursorOf, type NewsCursor, type StaffArticle} from './schemas';
+import {PAGE_LIMIT, type SortedCursor, TOP_OF_LIST, toSortedPage} from '../../http/paging';
+import type {ArticleFields, StaffArticle} from './schemas';
 
 const EXCERPT_WORDS = 12;
 const END_OF_TIME = Number.MAX_SAFE_INTEGER;
-const TOP_OF_LIST: NewsCursor = {publishedAt: END_OF_TIME, sequence: 0};
 const COLUMNS = 'sequence, id, code, title, body, published_at AS publishedAt';
 
-interface NewsRow extends NewsCursor {
-    id: string;
-    code: string;
-    title: string;
-    body: string;
+interface NewsRow extends Omit<StaffArticle, 'publishedAt'> {
+    sequence: number;
+    publishedAt: number;
 }
 
 interface NewsQueries {
-    publishedPage(cursor?: NewsCursor): Page<Headline>;
+    publishedPage(cursor?: SortedCursor): Page<Headline>;
     published(id: string): Article;
     /** Includes the articles whose time has not come. */
-    staffPage(cursor?: NewsCursor): Page<StaffArticle>;
+    staffPage(cursor?: SortedCursor): Page<StaffArticle>;
     /** Without `publishedAt`, a new article is published now and a replaced one keeps its time. */
     save(code: string, fields: ArticleFields): StaffArticle;
     remove(code: string): void;
 }
 
 export function newsQueries({db, clock}: Context): NewsQueries {
-    const selectPage = db.prepare<NewsCursor & {upTo: number}, NewsRow>(`
+    const selectPage = db.prepare<SortedCursor & {upTo: number}, NewsRow>(`
         SELECT ${COLUMNS} FROM news
-        WHERE (published_at, sequence) < (:publishedAt, :sequence) AND published_at <= :upTo
+        WHERE (published_at, sequence) < (:sortKey, :sequence) AND published_at <= :upTo
         ORDER BY published_at DESC, sequence DESC LIMIT ${PAGE_LIMIT}
     `);
     const selectPublished = db.prepare<{id: string; now: number}, NewsRow>(`
@@ -49,10 +46,10 @@ export function newsQueries({db, clock}: Context): NewsQueries {
 
     return {
         publishedPage: (cursor = TOP_OF_LIST) =>
-            toPage(selectPage.all({...cursor, upTo: clock()}), cursorOf, toHeadline),
+            toSortedPage(selectPage.all({...cursor, upTo: clock()}), row => row.publishedAt, toHeadline),
         published: id => toArticle(found(selectPublished.get({id, now: clock()}))),
         staffPage: (cursor = TOP_OF_LIST) =>
-            toPage(selectPage.all({...cursor, upTo: END_OF_TIME}), cursorOf, toStaffArticle),
+            toSortedPage(selectPage.all({...cursor, upTo: END_OF_TIME}), row => row.publishedAt, toStaffArticle),
         save(code, fields) {
             const publishedAt = fields.publishedAt ? Date.parse(fields.publishedAt) : null;
             const row = saveArticle.get({...fields, id: randomUUID(), code, publishedAt, now: clock()});

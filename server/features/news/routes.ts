@@ -1,10 +1,10 @@
-import {z} from 'zod';
 import {pageOf} from '../../../domain/lists';
 import {articleSchema, headlineSchema} from '../../../domain/news';
 import type {Context} from '../../context';
+import {idParamsSchema} from '../../http/idParams';
+import {sortedQuerySchema} from '../../http/paging';
 import {memberRoute, type Route} from '../../http/route';
 import {newsQueries} from './queries';
-import {newsQuerySchema} from './schemas';
 
 export function newsRoutes(context: Context): Route[] {
     const news = newsQueries(context);
@@ -14,7 +14,7 @@ export function newsRoutes(context: Context): Route[] {
             method: 'get',
             path: '/news',
             summary: 'The published news, newest first, each with its opening words',
-            query: newsQuerySchema,
+            query: sortedQuerySchema,
             reply: pageOf(headlineSchema),
             handle: ({query}) => news.publishedPage(query.cursor),
         }),
@@ -22,7 +22,7 @@ export function newsRoutes(context: Context): Route[] {
             method: 'get',
             path: '/news/:id',
             summary: 'One published article',
-            params: z.object({id: z.string().max(100)}),
+            params: idParamsSchema,
             reply: articleSchema,
             handle: ({params}) => news.published(params.id),
         }),

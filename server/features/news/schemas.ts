@@ -15,24 +15,3 @@ export const articleFieldsSchema = z.object({
     publishedAt: enteredInstantSchema.optional(),
 });
 export type ArticleFields = z.infer<typeof articleFieldsSchema>;
-
-/** A place in the list. The order of arrival settles it between articles of the same moment. */
-export interface NewsCursor {
-    publishedAt: number;
-    sequence: number;
-}
-
-export function cursorOf({publishedAt, sequence}: NewsCursor): string {
-    return `${publishedAt}_${sequence}`;
-}
-
-export const newsQuerySchema = z.object({
-    cursor: z
-        .string()
-        .regex(/^-?\d{1,15}_\d{1,15}$/)
-        .transform((cursor): NewsCursor => {
-            const [publishedAt, sequence] = cursor.split('_');
-            return {publishedAt: Number(publishedAt), sequence: Number(sequence)};
-        })
-        .optional(),
-});

@@ -1,9 +1,10 @@
 import {pageOf} from '../../../domain/lists';
 import type {Context} from '../../context';
+import {sortedQuerySchema} from '../../http/paging';
 import {type Route, staffRoute} from '../../http/route';
 import {codeParamsSchema} from '../../http/staffRecords';
 import {newsQueries} from './queries';
-import {articleFieldsSchema, newsQuerySchema, staffArticleSchema} from './schemas';
+import {articleFieldsSchema, staffArticleSchema} from './schemas';
 
 export function newsStaffRoutes(context: Context): Route[] {
     const news = newsQueries(context);
@@ -13,7 +14,7 @@ export function newsStaffRoutes(context: Context): Route[] {
             method: 'get',
             path: '/admin/news',
             summary: 'The news, newest first, including articles that members cannot see yet',
-            query: newsQuerySchema,
+            query: sortedQuerySchema,
             reply: pageOf(staffArticleSchema),
             handle: ({query}) => news.staffPage(query.cursor),
         }),

@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import type {Language} from '../../../domain/languages';
 import type {Context} from '../../context';
-import {found} from '../../http/errors';
+import {memberLanguage} from '../members/memberLanguage';
 
 interface Wording {
     title: string;
@@ -13,19 +13,18 @@ export interface Notice extends Record<Language, Wording> {
     link: string | null;
 }
 
-export type Notify = (memberId: string, notice: Notice) => void;
+type Notify = (memberId: string, notice: Notice) => void;
 
-export function notifier({db, clock}: Context): Notify {
-    const selectLanguage = db.prepare<{memberId: string}, {language: Language}>(`
-        SELECT language FROM members WHERE id = :memberId
-    `);
+export function notifier(context: Context): Notify {
+    const {db, clock} = context;
+    const languageOfMember = memberLanguage(context);
     const insertNotification = db.prepare(`
         INSERT INTO notifications (id, member_id, title, body, link, created_at)
         VALUES (:id, :memberId, :title, :body, :link, :now)
     `);
 
     return (memberId, notice) => {
-        const {language} = found(selectLanguage.get({memberId}));
+        const language = languageOfMember(memberId);
         insertNotification.run({id: randomUUID(), memberId, ...notice[language], link: notice.link, now: clock()});
     };
 }

@@ -1,9 +1,9 @@
-import {toInstant} from '../../../domain/dates';
+import {toInstant, toInstantOrNull} from '../../../domain/dates';
 import type {Page} from '../../../domain/lists';
 import type {Notification} from '../../../domain/notifications';
 import type {Context} from '../../context';
 import {found} from '../../http/errors';
-import {PAGE_LIMIT, toPage} from '../../http/paging';
+import {PAGE_LIMIT, toSequencePage} from '../../http/paging';
 
 interface NotificationRow extends Omit<Notification, 'createdAt' | 'readAt'> {
     sequence: number;
@@ -37,7 +37,7 @@ export function notificationQueries({db, clock}: Context): NotificationQueries {
     `);
 
     return {
-        pageOf: (memberId, cursor) => toPage(selectPage.all({memberId, cursor}), row => row.sequence, toNotification),
+        pageOf: (memberId, cursor) => toSequencePage(selectPage.all({memberId, cursor}), toNotification),
         unreadCountOf: memberId => found(countUnread.get({memberId})).count,
         markRead(memberId, id) {
             found(updateOne.get({memberId, id, now: clock()}));
@@ -49,5 +49,5 @@ export function notificationQueries({db, clock}: Context): NotificationQueries {
 }
 
 function toNotification({id, title, body, link, createdAt, readAt}: NotificationRow): Notification {
-    return {id, title, body, link, createdAt: toInstant(createdAt), readAt: readAt === null ? null : toInstant(readAt)};
+    return {id, title, body, link, createdAt: toInstant(createdAt), readAt: toInstantOrNull(readAt)};
 }

@@ -1,6 +1,6 @@
-import {z} from 'zod';
 import {notificationPageSchema} from '../../../domain/notifications';
 import type {Context} from '../../context';
+import {idParamsSchema} from '../../http/idParams';
 import {sequenceQuerySchema} from '../../http/paging';
 import {memberRoute, type Route} from '../../http/route';
 import {notificationQueries} from './queries';
@@ -25,7 +25,7 @@ export function notificationRoutes(context: Context): Route[] {
             method: 'post',
             path: '/notifications/:id/read',
             summary: 'Mark a notification as read',
-            params: z.object({id: z.string().max(100)}),
+            params: idParamsSchema,
             handle: ({memberId, params}) => notifications.markRead(memberId, params.id),
         }),
         memberRoute({

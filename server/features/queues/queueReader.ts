@@ -1,6 +1,6 @@
 import type {Page} from '../../../domain/lists';
 import type {Context} from '../../context';
-import {PAGE_LIMIT, toPage} from '../../http/paging';
+import {PAGE_LIMIT, toSequencePage} from '../../http/paging';
 
 interface QueueQuery {
     status?: string;
@@ -22,5 +22,5 @@ export function queueReader<Row extends {sequence: number}, Item>(
         ${select} WHERE status = :status AND sequence < :cursor ORDER BY sequence DESC LIMIT ${PAGE_LIMIT}
     `);
 
-    return query => toPage((query.status ? selectByStatus : selectAll).all(query), row => row.sequence, toItem);
+    return query => toSequencePage((query.status ? selectByStatus : selectAll).all(query), toItem);
 }

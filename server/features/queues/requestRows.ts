@@ -1,9 +1,7 @@
-import {z} from 'zod';
-import {toInstant} from '../../../domain/dates';
-import {type MemberRequest, referenceSchema} from '../../../domain/requests';
+import type {z} from 'zod';
+import {toInstant, toInstantOrNull} from '../../../domain/dates';
+import type {MemberRequest} from '../../../domain/requests';
 import type {queuedMemberSchema} from './queues';
-
-export const requestParamsSchema = z.object({id: referenceSchema});
 
 /** The columns that fund, fuel and update requests all select. */
 export interface RequestRow<Status> {
@@ -33,7 +31,7 @@ export function toMemberRequest<Status>(row: RequestRow<Status>): MemberRequest 
         status: row.status,
         staffNote: row.staffNote,
         createdAt: toInstant(row.createdAt),
-        statusChangedAt: row.statusChangedAt === null ? null : toInstant(row.statusChangedAt),
+        statusChangedAt: toInstantOrNull(row.statusChangedAt),
     };
 }
 

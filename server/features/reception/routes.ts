@@ -8,9 +8,9 @@ import {
 } from '../../../domain/reception';
 import {type Position, positionSchema, unitPlaceSchema} from '../../../domain/units';
 import type {Context} from '../../context';
+import {sortedQuerySchema} from '../../http/paging';
 import {memberRoute, type Route} from '../../http/route';
 import {grantChecks} from '../grants/grantChecks';
-import {cursorSchema} from '../tickets/rows';
 import {unitQueries} from '../units/queries';
 import {kilometresBetween} from './distance';
 import {loadQueries} from './queries';
@@ -41,7 +41,7 @@ export function receptionRoutes(context: Context): Route[] {
             path: '/loads',
             summary: 'Loads of the last 7 days and any not yet closed, newest first, with a summary of the day',
             polled: true,
-            query: loadFilterSchema.extend({cursor: cursorSchema}),
+            query: loadFilterSchema.extend(sortedQuerySchema.shape),
             reply: loadPageSchema,
             handle({memberId, query}) {
                 const memberIds = whoseLoads(memberId, query);

@@ -1,8 +1,8 @@
-import {z} from 'zod';
 import {listOf} from '../../../domain/lists';
 import {trustedDeviceSchema} from '../../../domain/security';
 import type {Context} from '../../context';
 import {found} from '../../http/errors';
+import {idParamsSchema} from '../../http/idParams';
 import {memberRoute, type Route} from '../../http/route';
 import {notifier} from '../notifications/notifier';
 import {trustedDevices} from '../sessions/trustedDevices';
@@ -36,7 +36,7 @@ export function deviceRoutes(context: Context): Route[] {
             method: 'delete',
             path: '/trusted-devices/:id',
             summary: 'Stop trusting a device',
-            params: z.object({id: z.string().max(100)}),
+            params: idParamsSchema,
             handle: ({memberId, params}) => removeDevice(memberId, params.id),
         }),
         memberRoute({

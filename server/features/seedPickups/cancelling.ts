@@ -1,8 +1,7 @@
 import {DAY} from '../../../domain/dates';
-import type {Language} from '../../../domain/languages';
 import type {Pickup} from '../../../domain/seedPickups';
 import type {Context} from '../../context';
-import {found} from '../../http/errors';
+import {memberLanguage} from '../members/memberLanguage';
 import {notifier} from '../notifications/notifier';
 import {slotPlaces} from '../slots/places';
 import type {UnitPeriod} from '../slots/queries';
@@ -31,9 +30,7 @@ export function pickupCancelling(context: Context): PickupCancelling {
     const places = slotPlaces(context);
     const notify = notifier(context);
 
-    const selectLanguage = db.prepare<{memberId: string}, {language: Language}>(`
-        SELECT language FROM members WHERE id = :memberId
-    `);
+    const languageOfMember = memberLanguage(context);
     const markCancelled = db.prepare(`
         UPDATE seed_pickups SET status = 'cancelled', cancelled_by = :by, cancel_reason = :reason WHERE id = :id
     `);
@@ -78,7 +75,7 @@ export function pickupCancelling(context: Context): PickupCancelling {
     }
 
     function cancelAllOf(memberId: string): void {
-        const {language} = found(selectLanguage.get({memberId}));
+        const language = languageOfMember(memberId);
         for (const pickup of pickups.openOf(memberId)) {
             cancelAsStaff(pickup, INACTIVE_MEMBER_REASON[language]);
         }

@@ -2,10 +2,10 @@ import type {Page} from '../../../domain/lists';
 import {type Pickup, pickupSchema} from '../../../domain/seedPickups';
 import type {Context} from '../../context';
 import {found} from '../../http/errors';
-import {PAGE_LIMIT, toPage} from '../../http/paging';
+import {PAGE_LIMIT, type SortedCursor, TOP_OF_LIST, toSortedPage} from '../../http/paging';
 import type {UnitPeriod} from '../slots/queries';
 import {type ItemRow, type PickupRow, SELECT_PICKUPS, toPickup} from './rows';
-import {type Cursor, cursorText, type StaffPickup, type PickupFilter} from './schemas';
+import type {StaffPickup, PickupFilter} from './schemas';
 
 /** Names a pickup as its member does. With anyone else's `memberId` there is no such pickup. */
 export interface OwnPickup {
@@ -28,8 +28,6 @@ interface PickupQueries {
     codesOverBalance(): string[];
 }
 
-const BEFORE_ALL_PAGES: Cursor = {startsAt: Number.MAX_SAFE_INTEGER, sequence: 0};
-
 const HAS_PRODUCT = `(
     :productCode IS NULL
     OR EXISTS (SELECT 1 FROM seed_pickup_items WHERE pickup_id = pickups.id AND product_code = :productCode)
@@ -45,10 +43,10 @@ export function pickupQueries({db}: Context): PickupQueries {
         WHERE member_id = :memberId AND status = 'booked' AND ${HAS_PRODUCT}
         ORDER BY starts_at, pickups.sequence
     `);
-    const selectPast = db.prepare<MemberFilter & Cursor, PickupRow>(`
+    const selectPast = db.prepare<MemberFilter & SortedCursor, PickupRow>(`
         ${SELECT_PICKUPS}
         WHERE member_id = :memberId AND status <> 'booked' AND ${HAS_PRODUCT}
-            AND (starts_at, pickups.sequence) < (:startsAt, :sequence)
+            AND (starts_at, pickups.sequence) < (:sortKey, :sequence)
         ORDER BY starts_at DESC, pickups.sequence DESC
         LIMIT ${PAGE_LIMIT}
     `);
@@ -87,8 +85,8 @@ export function pickupQueries({db}: Context): PickupQueries {
             const filter = {memberId, productCode: productCode ?? null};
             // A member's open pickups are too few to fill a page, so a cursor always points among the past ones.
             const open = cursor ? [] : selectOpen.all(filter);
-            const past = selectPast.all({...filter, ...(cursor ?? BEFORE_ALL_PAGES)});
-            return toPage([...open, ...past], cursorText, forMember);
+            const past = selectPast.all({...filter, ...(cursor ?? TOP_OF_LIST)});
+            return toSortedPage([...open, ...past], row => row.startsAt, forMember);
         },
         byCode: code => forStaff(found(selectByCode.get({code}))),
         openOf: memberId => selectOpen.all({memberId, productCode: null}).map(forStaff),

@@ -1,14 +1,12 @@
-import {z} from 'zod';
 import {pageOf} from '../../../domain/lists';
 import {newPickupSchema, pickupChangeSchema, pickupSchema} from '../../../domain/seedPickups';
 import type {Context} from '../../context';
+import {idParamsSchema} from '../../http/idParams';
 import {idempotentRoute, memberRoute, type Route} from '../../http/route';
 import {pickupBooking} from './booking';
 import {pickupCancelling} from './cancelling';
 import {pickupQueries} from './queries';
 import {pickupFilterSchema} from './schemas';
-
-const pickupParamsSchema = z.object({id: z.string().max(100)});
 
 export function seedPickupRoutes(context: Context): Route[] {
     const pickups = pickupQueries(context);
@@ -35,7 +33,7 @@ export function seedPickupRoutes(context: Context): Route[] {
             method: 'get',
             path: '/seed-pickups/:id',
             summary: 'One pickup',
-            params: pickupParamsSchema,
+            params: idParamsSchema,
             reply: pickupSchema,
             handle: ({memberId, params}) => pickups.own({memberId, id: params.id}),
         }),
@@ -43,7 +41,7 @@ export function seedPickupRoutes(context: Context): Route[] {
             method: 'patch',
             path: '/seed-pickups/:id',
             summary: 'Move a pickup to another slot, or change its driver',
-            params: pickupParamsSchema,
+            params: idParamsSchema,
             body: pickupChangeSchema,
             reply: pickupSchema,
             handle: ({memberId, params, body}) => booking.change({memberId, id: params.id}, body),
@@ -52,7 +50,7 @@ export function seedPickupRoutes(context: Context): Route[] {
             method: 'post',
             path: '/seed-pickups/:id/cancel',
             summary: 'Cancel a pickup, until 24 hours before its slot',
-            params: pickupParamsSchema,
+            params: idParamsSchema,
             reply: pickupSchema,
             handle: ({memberId, params}) => cancelling.cancelOwn({memberId, id: params.id}),
         }),

@@ -1,7 +1,7 @@
-import {toInstant} from '../../../domain/dates';
+import {toInstant, toInstantOrNull} from '../../../domain/dates';
 import {fromThousandths, type Measure} from '../../../domain/quantities';
 import type {Pickup} from '../../../domain/seedPickups';
-import type {Cursor, StaffItem, StaffPickup} from './schemas';
+import type {StaffItem, StaffPickup} from './schemas';
 
 export const SELECT_PICKUPS = `
     SELECT
@@ -18,7 +18,8 @@ export const SELECT_PICKUPS = `
     JOIN units ON units.code = slots.unit_code
 `;
 
-export interface PickupRow extends Cursor {
+export interface PickupRow {
+    sequence: number;
     id: string;
     code: string;
     status: Pickup['status'];
@@ -32,6 +33,7 @@ export interface PickupRow extends Cursor {
     registration: string;
     memberName: string;
     slotId: string;
+    startsAt: number;
     start: string;
     end: string;
     cancelDeadline: string;
@@ -69,7 +71,7 @@ export function toPickup(row: PickupRow, items: ItemRow[]): StaffPickup {
         driverName: row.driverName,
         plate: row.plate,
         createdAt: toInstant(row.createdAt),
-        handedOutAt: row.handedOutAt === null ? null : toInstant(row.handedOutAt),
+        handedOutAt: toInstantOrNull(row.handedOutAt),
         cancelledBy: row.cancelledBy,
         cancelReason: row.cancelReason,
     };

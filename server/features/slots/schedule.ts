@@ -1,5 +1,5 @@
 import {DateTime} from 'luxon';
-import {DAY, MINUTE, toDate} from '../../../domain/dates';
+import {DAY, MINUTE, toDate, toOffsetInstant} from '../../../domain/dates';
 import {cancelDeadline} from '../../../domain/seedPickups';
 import {invalid} from '../../http/errors';
 import type {DateRange, SlotPlan} from './schemas';
@@ -48,7 +48,7 @@ export function periodsOfPlan(plan: SlotPlan, zone: string): Period[] {
 function datesOfPlan({from, to, weekdays}: SlotPlan): string[] {
     const first = DateTime.fromISO(from, {zone: 'utc'});
     const last = DateTime.fromISO(to, {zone: 'utc'});
-    return Array.from({length: last.diff(first, 'days').days + 1}, (_, days) => first.plus({days}))
+    return Array.from({length: last.diff(first, 'days').days + 1}, (_day, days) => first.plus({days}))
         .filter(day => weekdays.includes(day.weekday))
         .map(toDate);
 }
@@ -56,12 +56,8 @@ function datesOfPlan({from, to, weekdays}: SlotPlan): string[] {
 export function localTimesOf(slot: Period, zone: string): LocalTimes {
     const start = DateTime.fromMillis(slot.from, {zone});
     return {
-        localStart: withOffset(start),
-        localEnd: withOffset(DateTime.fromMillis(slot.to, {zone})),
-        localCancelDeadline: withOffset(cancelDeadline(start)),
+        localStart: toOffsetInstant(start),
+        localEnd: toOffsetInstant(DateTime.fromMillis(slot.to, {zone})),
+        localCancelDeadline: toOffsetInstant(cancelDeadline(start)),
     };
-}
-
-function withOffset(moment: DateTime): string {
-    return moment.toFormat("yyyy-MM-dd'T'HH:mm:ssZZ", {numberingSystem: 'latn'});
 }

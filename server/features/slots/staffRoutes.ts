@@ -1,8 +1,9 @@
 import {z} from 'zod';
 import {listOf} from '../../../domain/lists';
-import {slotIdSchema, unitCodeSchema} from '../../../domain/units';
+import {unitCodeSchema} from '../../../domain/units';
 import type {Context} from '../../context';
 import {found, invalid} from '../../http/errors';
+import {idParamsSchema} from '../../http/idParams';
 import {type Route, staffRoute} from '../../http/route';
 import {pickupCancelling} from '../seedPickups/cancelling';
 import {unitQueries} from '../units/queries';
@@ -47,7 +48,7 @@ export function slotStaffRoutes(context: Context): Route[] {
             method: 'patch',
             path: '/admin/slots/:id',
             summary: "Change a slot's capacity, or close it to new bookings",
-            params: z.object({id: slotIdSchema}),
+            params: idParamsSchema,
             body: slotChangeSchema,
             reply: staffSlotSchema,
             handle({params, body}) {

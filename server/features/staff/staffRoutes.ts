@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {instantSchema, toInstant} from '../../../domain/dates';
 import {pageOf} from '../../../domain/lists';
 import type {Context} from '../../context';
-import {sequenceQuerySchema, toPage} from '../../http/paging';
+import {sequenceQuerySchema, toSequencePage} from '../../http/paging';
 import {type Route, staffRoute} from '../../http/route';
 import {type AuditRow, auditTrail} from './auditTrail';
 
@@ -25,7 +25,7 @@ export function auditStaffRoutes(context: Context): Route[] {
             summary: 'Every change that staff made, with the name of the key, newest first',
             query: sequenceQuerySchema,
             reply: pageOf(auditEntrySchema),
-            handle: ({query}) => toPage(audit.before(query.cursor), row => row.sequence, toEntry),
+            handle: ({query}) => toSequencePage(audit.before(query.cursor), toEntry),
         }),
     ];
 }

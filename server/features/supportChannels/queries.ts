@@ -1,11 +1,12 @@
 import type {SupportChannel} from '../../../domain/supportChannels';
 import type {Context} from '../../context';
+import {found} from '../../http/errors';
 
 interface SupportChannelQueries {
     /** In the order in which staff added them. */
     list(): SupportChannel[];
     save(channel: SupportChannel): void;
-    remove(code: string): {code: string} | undefined;
+    remove(code: string): void;
 }
 
 export function supportChannelQueries({db}: Context): SupportChannelQueries {
@@ -16,15 +17,15 @@ export function supportChannelQueries({db}: Context): SupportChannelQueries {
         INSERT INTO support_channels (code, kind, label, value) VALUES (:code, :kind, :label, :value)
         ON CONFLICT (code) DO UPDATE SET kind = :kind, label = :label, value = :value
     `);
-    const deleteChannel = db.prepare<{code: string}, {code: string}>(`
-        DELETE FROM support_channels WHERE code = :code RETURNING code
-    `);
+    const deleteChannel = db.prepare<{code: string}>('DELETE FROM support_channels WHERE code = :code RETURNING code');
 
     return {
         list: () => selectChannels.all(),
         save(channel) {
             saveChannel.run(channel);
         },
-        remove: code => deleteChannel.get({code}),
+        remove(code) {
+            found(deleteChannel.get({code}));
+        },
     };
 }

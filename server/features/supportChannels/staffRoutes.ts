@@ -3,12 +3,11 @@ import {z} from 'zod';
 import {listOf} from '../../../domain/lists';
 import {supportChannelSchema} from '../../../domain/supportChannels';
 import type {Context} from '../../context';
-import {found} from '../../http/errors';
 import {type Route, staffRoute} from '../../http/route';
+import {codeParamsSchema, filledText} from '../../http/staffRecords';
 import {supportChannelQueries} from './queries';
 
-const codeParamsSchema = z.object({code: z.string().regex(/^[\w.-]{1,64}$/)});
-const labelSchema = z.string().trim().min(1).max(100);
+const labelSchema = filledText(100);
 
 /** The library skips letters, which a dialer would turn into digits. */
 function isDialable(typed: string): boolean {
@@ -57,9 +56,7 @@ export function supportChannelStaffRoutes(context: Context): Route[] {
             path: '/admin/support-channels/:code',
             summary: 'Remove a support channel',
             params: codeParamsSchema,
-            handle({params}) {
-                found(channels.remove(params.code));
-            },
+            handle: ({params}) => channels.remove(params.code),
         }),
     ];
 }

@@ -1,8 +1,7 @@
-import {DateTime} from 'luxon';
 import {z} from 'zod';
 import {listOf} from '../../../domain/lists';
 import {surplusReportSchema} from '../../../domain/surplus';
-import type {Context} from '../../context';
+import {type Context, localNow} from '../../context';
 import {FileReply, memberRoute, type Route} from '../../http/route';
 import {drawPdf} from './drawPdf';
 import {printedReport} from './printedReport';
@@ -16,7 +15,6 @@ const yearParamsSchema = z.object({
 });
 
 export function surplusRoutes(context: Context): Route[] {
-    const {clock, settings} = context;
     const surplus = surplusQueries(context);
 
     return [
@@ -38,8 +36,8 @@ export function surplusRoutes(context: Context): Route[] {
                 const printed = printedReport({
                     report: surplus.reportOf(memberId, params.year),
                     member: surplus.addressee(memberId),
-                    cooperativeName: settings.COOPERATIVE_NAME,
-                    issuedAt: DateTime.fromMillis(clock(), {zone: settings.TIME_ZONE}),
+                    cooperativeName: context.settings.COOPERATIVE_NAME,
+                    issuedAt: localNow(context),
                 });
                 return new FileReply(printed.fileName, await drawPdf(printed));
             },

@@ -3,27 +3,17 @@ import type {Load} from '../../../domain/reception';
 import type {Crop, Ticket, TicketFilter} from '../../../domain/tickets';
 import type {Context} from '../../context';
 import {found} from '../../http/errors';
-import {toPage} from '../../http/paging';
-import {
-    type Cursor,
-    cursorText,
-    LOAD_COLUMNS,
-    type LoadRow,
-    PAGE_AFTER_CURSOR,
-    TICKET_COLUMNS,
-    type TicketRow,
-    toLoad,
-    toTicket,
-} from './rows';
+import {type SortedCursor, TOP_OF_LIST, toSortedPage} from '../../http/paging';
+import {LOAD_COLUMNS, type LoadRow, PAGE_AFTER_CURSOR, TICKET_COLUMNS, type TicketRow, toLoad, toTicket} from './rows';
 
-interface PageKey extends Cursor {
+interface PageKey extends SortedCursor {
     memberId: string;
     product: string | null;
 }
 
 interface TicketQueries {
     cropsOf(memberId: string): Crop[];
-    pageOf(memberId: string, filter: TicketFilter, cursor: Cursor): Page<Ticket>;
+    pageOf(memberId: string, filter: TicketFilter, cursor?: SortedCursor): Page<Ticket>;
     /** There is no such ticket unless it is one of these members'. */
     byId(id: string, memberIds: string[]): Load;
 }
@@ -51,10 +41,10 @@ export function ticketQueries({db}: Context): TicketQueries {
 
     return {
         cropsOf: memberId => selectCrops.all({memberId}),
-        pageOf(memberId, {harvestYear, product = null}, cursor) {
+        pageOf(memberId, {harvestYear, product = null}, cursor = TOP_OF_LIST) {
             const key = {memberId, product, ...cursor};
             const rows = harvestYear === undefined ? selectOfAnyYear.all(key) : selectOfYear.all({...key, harvestYear});
-            return toPage(rows, cursorText, toTicket);
+            return toSortedPage(rows, row => row.arrivedAt, toTicket);
         },
         byId: (id, memberIds) => toLoad(found(selectById.get({id, memberIds: JSON.stringify(memberIds)}))),
     };

@@ -2,15 +2,16 @@ import {z} from 'zod';
 import {loadSchema} from '../../../domain/reception';
 import {ticketPageSchema, totalsOf} from '../../../domain/tickets';
 import type {Context} from '../../context';
+import {idParamsSchema} from '../../http/idParams';
+import {sortedQuerySchema} from '../../http/paging';
 import {memberRoute, type Route} from '../../http/route';
 import {grantChecks} from '../grants/grantChecks';
 import {ticketQueries} from './queries';
-import {cursorSchema} from './rows';
 
 const ticketQuerySchema = z.object({
     harvestYear: z.union([z.literal('latest'), z.coerce.number().int().min(1900).max(2200)]).optional(),
     product: z.string().min(1).max(200).optional(),
-    cursor: cursorSchema,
+    ...sortedQuerySchema.shape,
 });
 
 export function ticketRoutes(context: Context): Route[] {
@@ -35,7 +36,7 @@ export function ticketRoutes(context: Context): Route[] {
             method: 'get',
             path: '/tickets/:id',
             summary: 'A ticket of the member, or of a holder who shares their loads',
-            params: z.object({id: z.string().max(100)}),
+            params: idParamsSchema,
             reply: loadSchema,
             handle: ({memberId, params}) =>
                 tickets.byId(params.id, [memberId, ...grants.holdersOf(memberId, 'harvest_loads')]),

@@ -1,4 +1,3 @@
-import {z} from 'zod';
 import {toInstant} from '../../../domain/dates';
 import type {Load} from '../../../domain/reception';
 import type {Ticket} from '../../../domain/tickets';
@@ -16,22 +15,12 @@ export const LOAD_COLUMNS = `${TICKET_COLUMNS}, (SELECT name FROM members WHERE 
 
 /** Ends a `WHERE` clause. */
 export const PAGE_AFTER_CURSOR = `
-    (arrived_at, sequence) < (:arrivedAt, :sequence)
+    (arrived_at, sequence) < (:sortKey, :sequence)
     ORDER BY arrived_at DESC, sequence DESC
     LIMIT ${PAGE_LIMIT}
 `;
 
-export const cursorSchema = z
-    .string()
-    .regex(/^-?\d{1,15}_\d{1,15}$/)
-    .transform(cursor => {
-        const [arrivedAt, sequence] = cursor.split('_');
-        return {arrivedAt: Number(arrivedAt), sequence: Number(sequence)};
-    })
-    .default({arrivedAt: Number.MAX_SAFE_INTEGER, sequence: 0});
-export type Cursor = z.infer<typeof cursorSchema>;
-
-export type TicketRow = Omit<Ticket, 'date'> & Cursor;
+export type TicketRow = Omit<Ticket, 'date'> & {arrivedAt: number; sequence: number};
 export type LoadRow = TicketRow & {memberName: string};
 
 export function toTicket({arrivedAt, sequence: _sequence, ...ticket}: TicketRow): Ticket {
@@ -40,8 +29,4 @@ export function toTicket({arrivedAt, sequence: _sequence, ...ticket}: TicketRow)
 
 export function toLoad(row: LoadRow): Load {
     return {...toTicket(row), memberName: row.memberName};
-}
-
-export function cursorText({arrivedAt, sequence}: Cursor): string {
-    return `${arrivedAt}_${sequence}`;
 }

@@ -3,6 +3,7 @@ import type {TransferStatus} from '../../../domain/transfers';
 import {type Context, today} from '../../context';
 import {invalid, Refusal} from '../../http/errors';
 import {ledgerPosting} from '../ledger/posting';
+import {memberLanguage} from '../members/memberLanguage';
 import {notifier} from '../notifications/notifier';
 import {checkMove, type Moves} from '../queues/queues';
 import {doneNotice, rejectedNotice} from './notices';
@@ -18,6 +19,7 @@ const ENTRY_DESCRIPTION: Record<Language, string> = {en: 'Transfer', pt: 'Transf
 export function transferAnswering(context: Context): (id: string, answer: Answer) => TransferRow {
     const transfers = transferQueries(context);
     const ledger = ledgerPosting(context);
+    const languageOfMember = memberLanguage(context);
     const notify = notifier(context);
 
     /** The hold on the amount ends here, so the ledger has to have a debit that belongs to this transfer alone. */
@@ -37,7 +39,7 @@ export function transferAnswering(context: Context): (id: string, answer: Answer
         }
         if (!entry) {
             const date = today(context);
-            const description = `${ENTRY_DESCRIPTION[transfer.language]} ${receiptCodeOf(transfer)}`;
+            const description = `${ENTRY_DESCRIPTION[languageOfMember(memberId)]} ${receiptCodeOf(transfer)}`;
             ledger.save({memberId, reference, date, description, amount});
             ledger.addUpFrom(memberId, date);
         }

@@ -3,14 +3,13 @@ import {pageOf} from '../../../domain/lists';
 import {draftWithin, newTransferSchema, type TransferDraft, transferSchema} from '../../../domain/transfers';
 import type {Context} from '../../context';
 import {invalid} from '../../http/errors';
-import {sequenceQuerySchema, toPage} from '../../http/paging';
+import {idParamsSchema} from '../../http/idParams';
+import {sequenceQuerySchema} from '../../http/paging';
 import {idempotentRoute, memberRoute, type Route} from '../../http/route';
 import {bankAccountQueries, type BankAccountRow} from '../bankAccounts/queries';
 import {ledgerQueries} from '../ledger/queries';
-import {requestParamsSchema} from '../queues/requestRows';
 import {codeChecker} from '../secondFactor/codeChecker';
 import {transferQueries} from './queries';
-import {toTransfer} from './rows';
 
 export function transferRoutes(context: Context): Route[] {
     const transfers = transferQueries(context);
@@ -44,7 +43,7 @@ export function transferRoutes(context: Context): Route[] {
             },
             handle({memberId, body}) {
                 const account = checkDraft(memberId, body);
-                return toTransfer(transfers.add(memberId, body, account));
+                return transfers.add(memberId, body, account);
             },
         }),
         memberRoute({
@@ -53,16 +52,15 @@ export function transferRoutes(context: Context): Route[] {
             summary: "The member's transfers, newest first",
             query: sequenceQuerySchema,
             reply: pageOf(transferSchema),
-            handle: ({memberId, query}) =>
-                toPage(transfers.pageOf({memberId, ...query}), row => row.sequence, toTransfer),
+            handle: ({memberId, query}) => transfers.pageOf(memberId, query.cursor),
         }),
         memberRoute({
             method: 'get',
             path: '/transfers/:id',
             summary: "One of the member's transfers",
-            params: requestParamsSchema,
+            params: idParamsSchema,
             reply: transferSchema,
-            handle: ({memberId, params}) => toTransfer(transfers.ofMember({memberId, id: params.id})),
+            handle: ({memberId, params}) => transfers.own(memberId, params.id),
         }),
     ];
 }

@@ -1,11 +1,9 @@
-import type {Language} from '../../../domain/languages';
 import {accountName, type Transfer, type TransferStatus} from '../../../domain/transfers';
 import {lastDigitsOf} from '../bankAccounts/queries';
 import {memberOf, type RequestRow, toMemberRequest} from '../queues/requestRows';
 import type {QueuedTransfer} from './schemas';
 
 export interface TransferRow extends RequestRow<TransferStatus> {
-    language: Language;
     accountLabel: string;
     bank: string;
     branch: string;

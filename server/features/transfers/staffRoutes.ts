@@ -1,9 +1,9 @@
 import {pageOf} from '../../../domain/lists';
 import {transferStatusSchema} from '../../../domain/transfers';
 import type {Context} from '../../context';
+import {idParamsSchema} from '../../http/idParams';
 import {type Route, staffRoute} from '../../http/route';
 import {queueQuerySchema} from '../queues/queues';
-import {requestParamsSchema} from '../queues/requestRows';
 import {transferAnswering} from './answering';
 import {transferQueries} from './queries';
 import {toQueuedTransfer} from './rows';
@@ -26,7 +26,7 @@ export function transferStaffRoutes(context: Context): Route[] {
             method: 'patch',
             path: '/admin/transfers/:id',
             summary: 'Mark a transfer done, which posts its debit, or reject it',
-            params: requestParamsSchema,
+            params: idParamsSchema,
             body: answerSchema,
             reply: queuedTransferSchema,
             handle: ({params, body}) => toQueuedTransfer(answer(params.id, body)),

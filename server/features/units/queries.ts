@@ -3,7 +3,7 @@ import type {Context} from '../../context';
 import {found} from '../../http/errors';
 import {bookingWindow, type Period} from '../slots/schedule';
 
-export interface StaffUnit extends Unit {
+interface StaffUnit extends Unit {
     timeZone: string;
 }
 

@@ -4,12 +4,13 @@ import {listOf} from '../../../domain/lists';
 import {positionSchema, unitCodeSchema, unitSchema} from '../../../domain/units';
 import type {Context} from '../../context';
 import {type Route, staffRoute} from '../../http/route';
+import {filledText} from '../../http/staffRecords';
 import {slotQueries} from '../slots/queries';
 import {unitQueries} from './queries';
 
 const unitDetailsSchema = positionSchema.extend({
-    name: z.string().trim().min(1).max(100),
-    address: z.string().trim().min(1).max(300),
+    name: filledText(100),
+    address: filledText(300),
     timeZone: z
         .string()
         .max(64, {abort: true})

@@ -3,7 +3,7 @@ import type {Page} from '../../../domain/lists';
 import type {Contacts, UpdateRequest, UpdateStatus} from '../../../domain/updateRequests';
 import type {Context} from '../../context';
 import {found} from '../../http/errors';
-import {PAGE_LIMIT, toPage} from '../../http/paging';
+import {PAGE_LIMIT, toSequencePage} from '../../http/paging';
 import {queueReader, type ReadQueue} from '../queues/queueReader';
 import {type Move, REQUEST_COLUMNS} from '../queues/requestRows';
 import {type QueuedUpdateRequest, toQueuedUpdateRequest, toUpdateRequest, type UpdateRequestRow} from './rows';
@@ -65,7 +65,7 @@ export function updateRequestQueries(context: Context): UpdateRequestQueries {
             insertRequest.run({id, memberId, phone, email, address, now: clock()});
             return toUpdateRequest(byId(id));
         },
-        pageOf: (memberId, cursor) => toPage(selectPage.all({memberId, cursor}), row => row.sequence, toUpdateRequest),
+        pageOf: (memberId, cursor) => toSequencePage(selectPage.all({memberId, cursor}), toUpdateRequest),
         own: (memberId, id) => toUpdateRequest(found(selectOwn.get({memberId, id}))),
         queue: queueReader(context, SELECT_REQUESTS, toQueuedUpdateRequest),
         byId,

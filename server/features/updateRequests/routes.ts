@@ -1,9 +1,9 @@
 import {pageOf} from '../../../domain/lists';
 import {newUpdateRequestSchema, updateRequestSchema} from '../../../domain/updateRequests';
 import type {Context} from '../../context';
+import {idParamsSchema} from '../../http/idParams';
 import {sequenceQuerySchema} from '../../http/paging';
 import {idempotentRoute, memberRoute, type Route} from '../../http/route';
-import {requestParamsSchema} from '../queues/requestRows';
 import {updateRequestQueries} from './queries';
 
 export function updateRequestRoutes(context: Context): Route[] {
@@ -29,7 +29,7 @@ export function updateRequestRoutes(context: Context): Route[] {
             method: 'get',
             path: '/update-requests/:id',
             summary: 'One update request',
-            params: requestParamsSchema,
+            params: idParamsSchema,
             reply: updateRequestSchema,
             handle: ({memberId, params}) => requests.own(memberId, params.id),
         }),

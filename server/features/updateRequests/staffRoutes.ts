@@ -1,10 +1,10 @@
 import {pageOf} from '../../../domain/lists';
 import {type UpdateStatus, updateStatusSchema} from '../../../domain/updateRequests';
 import type {Context} from '../../context';
+import {idParamsSchema} from '../../http/idParams';
 import {type Route, staffRoute} from '../../http/route';
 import {notifier} from '../notifications/notifier';
 import {checkMove, type Moves, moveSchema, queueQuerySchema} from '../queues/queues';
-import {requestParamsSchema} from '../queues/requestRows';
 import {updateRequestNotice} from './notices';
 import {updateRequestQueries} from './queries';
 import {queuedUpdateRequestSchema, toQueuedUpdateRequest} from './rows';
@@ -28,7 +28,7 @@ export function updateRequestStaffRoutes(context: Context): Route[] {
             method: 'patch',
             path: '/admin/update-requests/:id',
             summary: 'Apply an update request, once the ERP has the change, or reject it',
-            params: requestParamsSchema,
+            params: idParamsSchema,
             body: moveSchema(updateStatusSchema),
             reply: queuedUpdateRequestSchema,
             handle({params, body}) {
