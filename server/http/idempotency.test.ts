@@ -106,7 +106,7 @@ describe('on routes that ask for a single-use code', () => {
             idempotentRoute({
                 path,
                 summary: 'Counts how often it runs',
-                body: z.object({amountCents: z.int(), code: z.string()}),
+                body: z.looseObject({code: z.string()}),
                 reply: z.object({runs: z.int()}),
                 confirm({body}) {
                     if (spentCodes.has(body.code)) {
@@ -131,6 +131,15 @@ describe('on routes that ask for a single-use code', () => {
         const retry = await member.post('/payments', {amountCents: 100, code}).set(SAME_KEY);
 
         expect(retry.body).toEqual({runs: 1});
+    });
+
+    test('a field named code inside another field is content', async () => {
+        const member = memberOfCountingServer();
+        await member.post('/payments', {product: {code: 'SOY'}, code: '111111'}).set(SAME_KEY);
+
+        const reply = await member.post('/payments', {product: {code: 'OATS'}, code: '222222'}).set(SAME_KEY);
+
+        expect(reply.body.error).toBe('keyReused');
     });
 
     test('the same body sent to another route is other content', async () => {

@@ -52,5 +52,5 @@ export function idempotency({db, clock}: Context): RunOnce {
 
 /** The 2FA code is not content: a retry may have to carry a new one. */
 function hashOfContent(path: string, body: unknown): string {
-    return sha256(path + JSON.stringify(body, (field, value) => (field === 'code' ? undefined : value)));
+    return sha256(path + JSON.stringify(Object.assign({}, body, {code: undefined})));
 }
