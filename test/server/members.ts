@@ -6,6 +6,9 @@ import {clientOf} from './client';
 
 const FIRST_REGISTRATION = 1001;
 
+/** Valid, and not one that `addMember` gives by itself. */
+export const ANOTHER_TAX_ID = '52998224725';
+
 /** A valid individual tax number that is the same for a registration on every run. */
 function taxIdFor(registration) {
     const stem = String(registration).padStart(9, '3');

@@ -31,8 +31,10 @@ export function memberImportQueries({db}: Context): MemberImportQueries {
             SELECT registration FROM members WHERE tax_id = :taxId AND registration <> :registration
         `),
         // The column is unique and cannot be empty, so the member's id stands in until their row is written.
+        // The contacts go too, or a file without those columns would show the next person the former one's.
         releaseOldTaxId: db.prepare(`
-            UPDATE members SET tax_id = id WHERE registration = :registration AND tax_id <> :taxId
+            UPDATE members SET tax_id = id, email = NULL, phone = NULL, address = NULL
+            WHERE registration = :registration AND tax_id <> :taxId
         `),
         insertMember: db.prepare(`
             INSERT INTO members (id, registration, tax_id_type, tax_id, name, email, phone, address, active, created_at)

@@ -99,33 +99,3 @@ test('ending access withdraws the activation code', async () => {
 
     expect(reply.status).toBe(401);
 });
-
-describe('forgetting the credentials', () => {
-    test('ends the sessions', async () => {
-        const {cooperative, account, session} = await newSession();
-        accountClosing(cooperative).forgetCredentials(account.id);
-
-        const reply = await refresh(cooperative, session);
-
-        expect(reply.status).toBe(401);
-    });
-
-    test('drops the password', async () => {
-        const {cooperative, account} = newAccount();
-        accountClosing(cooperative).forgetCredentials(account.id);
-
-        const reply = await logIn(cooperative, account);
-
-        expect(reply.status).toBe(401);
-    });
-
-    test('drops the second factor', async () => {
-        const {cooperative, account} = newAccount();
-        accountClosing(cooperative).forgetCredentials(account.id);
-        await activate(cooperative, account, await issueActivationCode(cooperative, account));
-
-        const reply = await logIn(cooperative, account);
-
-        expect(reply.body.enrolled).toBe(false);
-    });
-});

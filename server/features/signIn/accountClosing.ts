@@ -1,5 +1,6 @@
 import type {Context} from '../../context';
 import type {MemberCaller} from '../../http/route';
+import {personalRecordsEraser} from '../members/personalRecords';
 import {secondFactors} from '../secondFactor/secondFactors';
 import {sessions} from '../sessions/sessions';
 import {trustedDevices} from '../sessions/trustedDevices';
@@ -15,7 +16,7 @@ interface AccountClosing {
     signOutElsewhere(caller: MemberCaller): void;
     /** Signs the member out everywhere and withdraws their activation code. */
     endAccess(memberId: string): void;
-    /** Ends access and drops the password and second factor, for a registration that changed hands. */
+    /** Ends access and drops the password, second factor and personal records, for a registration that changed hands. */
     forgetCredentials(memberId: string): void;
 }
 
@@ -26,6 +27,7 @@ export function accountClosing(context: Context): AccountClosing {
     const codes = activationCodes(context);
     const passwordStore = passwords(context);
     const factors = secondFactors(context);
+    const erasePersonalRecords = personalRecordsEraser(context);
 
     function signOut(memberId: string, keptSessionId: string | null): void {
         sessionStore.endAll(memberId, keptSessionId);
@@ -46,6 +48,7 @@ export function accountClosing(context: Context): AccountClosing {
             endAccess(memberId);
             passwordStore.remove(memberId);
             factors.remove(memberId);
+            erasePersonalRecords(memberId);
         },
     };
 }
