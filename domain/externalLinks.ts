@@ -16,5 +16,5 @@ export type ExternalLink = z.infer<typeof externalLinkSchema>;
 
 /** The site that an https address really leads to: `https://bank.example@other.example/` is on other.example. */
 export function siteOf(url: string): string | undefined {
-    return /^https:\/\/(?:[^/?#]*@)?([^/?#]+)/i.exec(url)?.[1];
+    return /^https:\/\/(?:[^/\\?#]*@)?([^/\\?#]+)/i.exec(url)?.[1];
 }
