@@ -14,11 +14,11 @@ import type {StaffItem, StaffPickup} from '../seedPickups/schemas';
 const loadedItemSchema = z.object({productCode: productCodeSchema, quantity: z.number().min(0).max(MAX_QUANTITY)});
 
 /** Strict, because a misspelt `items` would otherwise record that everything left. */
-export const loadSchema = z.strictObject({items: z.array(loadedItemSchema).max(MAX_ITEMS).optional()});
-type Load = z.infer<typeof loadSchema>;
+export const truckloadSchema = z.strictObject({items: z.array(loadedItemSchema).max(MAX_ITEMS).optional()});
+type Truckload = z.infer<typeof truckloadSchema>;
 
 /** Records what really left, in one transaction. A load without items is the pickup as booked. */
-type HandOut = (code: string, load: Load) => StaffPickup;
+type HandOut = (code: string, load: Truckload) => StaffPickup;
 
 export function handingOut(context: Context): HandOut {
     const {db} = context;
@@ -35,7 +35,7 @@ export function handingOut(context: Context): HandOut {
         WHERE member_id = :memberId AND product_code = :productCode
     `);
 
-    function handOut(code: string, load: Load): StaffPickup {
+    function handOut(code: string, load: Truckload): StaffPickup {
         const pickup = pickups.byCode(code);
         requireOpen(pickup);
         const items = load.items ?? pickup.items;

@@ -11,7 +11,7 @@ import {pickupQueries} from '../seedPickups/queries';
 import {staffPickupSchema, reasonSchema} from '../seedPickups/schemas';
 import {periodOfDates} from '../slots/schedule';
 import {unitQueries} from '../units/queries';
-import {handingOut, loadSchema} from './handingOut';
+import {handingOut, truckloadSchema} from './handingOut';
 
 const codeParamsSchema = z.object({code: z.string().max(100).overwrite(asOnThePass)});
 
@@ -49,7 +49,7 @@ export function counterStaffRoutes(context: Context): Route[] {
             summary: 'Record what left the warehouse: the quantity of every item, or without items, all as booked',
             openToCounter: true,
             params: codeParamsSchema,
-            body: loadSchema,
+            body: truckloadSchema,
             reply: staffPickupSchema,
             handle: ({params, body}) => handOut(params.code, body),
         }),

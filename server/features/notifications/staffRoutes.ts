@@ -2,7 +2,7 @@ import {z} from 'zod';
 import type {Context} from '../../context';
 import {type Route, staffRoute} from '../../http/route';
 import {filledText, optionalText} from '../../http/staffRecords';
-import {audienceSchema, namedMembers} from '../signIn/audience';
+import {audienceSchema, namedMembers} from '../members/audience';
 import {announcer} from './announcer';
 
 /** A function of the app, such as `calendar`, or one of its records. A web address would open nothing. */

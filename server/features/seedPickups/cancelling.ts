@@ -1,17 +1,13 @@
-import {DAY} from '../../../domain/dates';
 import type {Pickup} from '../../../domain/seedPickups';
 import type {Context} from '../../context';
 import {memberLanguage} from '../members/memberLanguage';
 import {notifier} from '../notifications/notifier';
-import {slotPlaces} from '../slots/places';
 import type {UnitPeriod} from '../slots/queries';
+import {cancellationRecorder} from './cancellationRecorder';
 import {requireInTimeToChange, requireOpen} from './guards';
-import {cancelledNotice, INACTIVE_MEMBER_REASON, missedNotice} from './notices';
+import {cancelledNotice, INACTIVE_MEMBER_REASON} from './notices';
 import {type OwnPickup, pickupQueries} from './queries';
 import type {StaffPickup} from './schemas';
-
-/** How long after its slot a late truck can still collect a pickup. */
-const GRACE_PERIOD = DAY;
 
 /** Each is one transaction. A pickup that is already cancelled stays as it is, so its place is freed once. */
 interface PickupCancelling {
@@ -21,24 +17,15 @@ interface PickupCancelling {
     cancelAllWithin(period: UnitPeriod, reason: string): number;
     /** For a member whom the cooperative has deactivated. */
     cancelAllOf(memberId: string): void;
-    cancelAllMissed(): void;
 }
 
 export function pickupCancelling(context: Context): PickupCancelling {
     const {db, clock} = context;
     const pickups = pickupQueries(context);
-    const places = slotPlaces(context);
+    const cancel = cancellationRecorder(context);
     const notify = notifier(context);
 
     const languageOfMember = memberLanguage(context);
-    const markCancelled = db.prepare(`
-        UPDATE seed_pickups SET status = 'cancelled', cancelled_by = :by, cancel_reason = :reason WHERE id = :id
-    `);
-
-    function cancel(pickup: Pickup, by: NonNullable<Pickup['cancelledBy']>, reason: string): void {
-        markCancelled.run({id: pickup.id, by, reason});
-        places.free(pickup.slot.id);
-    }
 
     function cancelAsStaff(pickup: StaffPickup, reason: string): void {
         cancel(pickup, 'staff', reason);
@@ -81,18 +68,10 @@ export function pickupCancelling(context: Context): PickupCancelling {
         }
     }
 
-    function cancelAllMissed(): void {
-        for (const pickup of pickups.openThatEndedBy(clock() - GRACE_PERIOD)) {
-            cancel(pickup, 'clock', 'missed');
-            notify(pickup.member.id, missedNotice(pickup));
-        }
-    }
-
     return {
         cancelOwn: db.transaction(cancelOwn).immediate,
         cancelByCode: db.transaction(cancelByCode).immediate,
         cancelAllWithin: db.transaction(cancelAllWithin).immediate,
         cancelAllOf: db.transaction(cancelAllOf).immediate,
-        cancelAllMissed: db.transaction(cancelAllMissed).immediate,
     };
 }

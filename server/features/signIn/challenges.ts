@@ -14,7 +14,7 @@ interface ChallengeOwner {
     sessionId: string | null;
 }
 
-interface OpenChallenge extends ChallengeOwner {
+export interface OpenChallenge extends ChallengeOwner {
     /** The secret shown for enrolment. It is the challenge's own, so that no other sign-in learns it. */
     offeredSecret: string | null;
 }

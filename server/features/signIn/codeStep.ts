@@ -9,7 +9,7 @@ import {enrolmentOf, randomSecret} from '../secondFactor/totp';
 import {sessions} from '../sessions/sessions';
 import {sessionTokens} from '../sessions/sessionTokens';
 import {trustedDevices} from '../sessions/trustedDevices';
-import {challenges} from './challenges';
+import {challenges, type OpenChallenge} from './challenges';
 import {accountQueries} from './queries';
 
 interface CodeStep {
@@ -29,6 +29,33 @@ export function codeStep(context: Context): CodeStep {
     const tokens = sessionTokens(context);
     const devices = trustedDevices(context);
 
+    /** A first code also confirms the secret that was offered for enrolment. */
+    function acceptCode({memberId, offeredSecret}: OpenChallenge, code: string): void {
+        if (offeredSecret && !factors.has(memberId)) {
+            const step = matchCode(memberId, offeredSecret, code);
+            factors.save(memberId, offeredSecret);
+            factors.spend(memberId, step);
+        } else {
+            checkCode(memberId, code);
+        }
+    }
+
+    function enterSession({memberId, sessionId}: OpenChallenge, challengeId: string, language: Language): MemberCaller {
+        if (sessionId) {
+            // The challenge stays open: a 401 for a retry after a lost reply would sign the member out.
+            sessionStore.revive(sessionId);
+            return {memberId, sessionId};
+        }
+        challengeStore.remove(challengeId);
+        return sessionStore.start({memberId, deviceId: null, language});
+    }
+
+    const admit = context.db.transaction((challenge: OpenChallenge, answer: ChallengeAnswer, language: Language) => {
+        const caller = enterSession(challenge, answer.challengeId, language);
+        const deviceToken = answer.trustDevice ? devices.trust(caller, answer.deviceLabel || null) : undefined;
+        return {...tokens.issue(caller), deviceToken};
+    });
+
     return {
         enrol(challengeId) {
             const {memberId, offeredSecret} = challengeStore.get(challengeId);
@@ -39,31 +66,10 @@ export function codeStep(context: Context): CodeStep {
             challengeStore.offerSecret(challengeId, secret);
             return enrolmentOf(secret, accounts.get(memberId).registration);
         },
-        answer({challengeId, code, trustDevice, deviceLabel}, language) {
-            const {memberId, sessionId, offeredSecret} = challengeStore.get(challengeId);
-            if (offeredSecret && !factors.has(memberId)) {
-                const step = matchCode(memberId, offeredSecret, code);
-                factors.save(memberId, offeredSecret);
-                factors.spend(memberId, step);
-            } else {
-                checkCode(memberId, code);
-            }
-
-            function enterSession(): MemberCaller {
-                if (sessionId) {
-                    // The challenge stays open: a 401 for a retry after a lost reply would sign the member out.
-                    sessionStore.revive(sessionId);
-                    return {memberId, sessionId};
-                }
-                challengeStore.remove(challengeId);
-                return sessionStore.start({memberId, deviceId: null, language});
-            }
-
-            return context.db.transaction(() => {
-                const caller = enterSession();
-                const deviceToken = trustDevice ? devices.trust(caller, deviceLabel || null) : undefined;
-                return {...tokens.issue(caller), deviceToken};
-            })();
+        answer(answer, language) {
+            const challenge = challengeStore.get(answer.challengeId);
+            acceptCode(challenge, answer.code);
+            return admit(challenge, answer, language);
         },
     };
 }

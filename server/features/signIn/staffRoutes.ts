@@ -3,9 +3,9 @@ import {instantSchema} from '../../../domain/dates';
 import {listOf} from '../../../domain/lists';
 import type {Context} from '../../context';
 import {type Route, staffRoute} from '../../http/route';
+import {audienceSchema, namedMembers, registrationsSchema} from '../members/audience';
 import {accountClosing} from './accountClosing';
 import {activationCodes} from './activationCodes';
-import {audienceSchema, namedMembers, registrationsSchema} from './audience';
 import {accountQueries} from './queries';
 
 const codeRequestSchema = z.object({

@@ -1,5 +1,6 @@
 import type {Language} from '../../../domain/languages';
 import {groupedBy} from '../../../domain/lists';
+import type {Profile} from '../../../domain/members';
 import {sumOfLines, type SurplusLine, type SurplusReport} from '../../../domain/surplus';
 import type {Context} from '../../context';
 import {found} from '../../http/errors';
@@ -9,11 +10,7 @@ interface LineRow extends SurplusLine {
 }
 
 /** The member whom a report is made out to. */
-export interface Addressee {
-    name: string;
-    registration: string;
-    taxIdType: 'individual' | 'company';
-    taxId: string;
+export interface Addressee extends Pick<Profile, 'name' | 'registration' | 'taxIdType' | 'taxId'> {
     language: Language;
 }
 

@@ -3,7 +3,7 @@ import type {FieldCodes} from '../../../domain/errors';
 import {registrationSchema} from '../../../domain/identifiers';
 import type {Context} from '../../context';
 import {invalid} from '../../http/errors';
-import {accountQueries} from './queries';
+import {accountQueries} from '../signIn/queries';
 
 const MAX_REGISTRATIONS = 500;
 
