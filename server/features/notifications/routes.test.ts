@@ -37,14 +37,20 @@ test('a new notification is unread', async () => {
     });
 });
 
-test('notifications come newest first, 50 at a time, beside the count of all that are unread', async () => {
+test('notifications come newest first, 50 at a time', async () => {
     const member = memberWithNotifications(newCooperative(), 51);
 
     const first = await listOf(member);
     const second = await listOf(member, {cursor: first.nextCursor});
 
-    expect([first.items.length, first.items[0].title, first.unreadCount]).toEqual([50, 'Notice 51', 51]);
+    expect([first.items.length, first.items[0].title]).toEqual([50, 'Notice 51']);
     expect(second).toMatchObject({items: [{title: 'Notice 1'}], nextCursor: null});
+});
+
+test('the unread count covers every page', async () => {
+    const member = memberWithNotifications(newCooperative(), 51);
+
+    expect((await listOf(member)).unreadCount).toBe(51);
 });
 
 test('reading one marks only that one', async () => {

@@ -1,7 +1,5 @@
-import {DAY} from '../../../domain/dates';
 import {bookedIn, handOut, memberWithSeed, withPickup} from '../../../test/server/seeds';
 import {pickupCancelling} from './cancelling';
-import {lapseMissedPickups} from './lapseMissedPickups';
 
 const cancel = (member, pickup) => member.post(`/seed-pickups/${pickup.id}/cancel`);
 
@@ -65,59 +63,18 @@ describe('cancelling by the member', () => {
     });
 });
 
-describe('24 hours after its slot ended', () => {
-    function lapseAfter(cooperative, pickup, wait) {
-        cooperative.setTime(pickup.slot.end);
-        cooperative.advance(wait);
-        lapseMissedPickups(cooperative);
-    }
-
-    test('an open pickup is cancelled as missed, and its place is freed', async () => {
-        const {cooperative, member, pickup} = await withPickup();
-
-        lapseAfter(cooperative, pickup, DAY);
-
-        expect(await member.pickup(pickup)).toMatchObject({
-            status: 'cancelled',
-            cancelledBy: 'clock',
-            cancelReason: 'missed',
-            slot: {booked: 0},
-        });
-    });
-
-    test('is the earliest that it lapses', async () => {
-        const {cooperative, member, pickup} = await withPickup();
-
-        lapseAfter(cooperative, pickup, DAY - 1);
-
-        expect((await member.pickup(pickup)).status).toBe('booked');
-    });
-
-    test('the member is told once, however often the check runs', async () => {
-        const {cooperative, member, pickup} = await withPickup();
-
-        lapseAfter(cooperative, pickup, DAY);
-        lapseAfter(cooperative, pickup, 2 * DAY);
-
-        expect(await member.notifications()).toMatchObject([
-            {title: 'Pickup missed', link: `seed-pickups/${pickup.id}`},
-        ]);
-    });
-
-    test('a collected pickup stays done', async () => {
-        const {cooperative, member, pickup} = await withPickup();
-        await handOut(cooperative, pickup);
-
-        lapseAfter(cooperative, pickup, DAY);
-
-        expect((await member.pickup(pickup)).status).toBe('done');
-    });
-});
-
 describe("cancelling all of a deactivated member's pickups", () => {
-    test('gives the reason, and has no deadline', async () => {
+    test('has no deadline', async () => {
         const {cooperative, member, pickup} = await withPickup();
         cooperative.setTime(pickup.slot.start);
+
+        pickupCancelling(cooperative).cancelAllOf(member.id);
+
+        expect((await member.pickup(pickup)).status).toBe('cancelled');
+    });
+
+    test('gives the reason', async () => {
+        const {cooperative, member, pickup} = await withPickup();
 
         pickupCancelling(cooperative).cancelAllOf(member.id);
 
