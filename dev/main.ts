@@ -2,6 +2,8 @@ import {once} from 'node:events';
 import {createServer, type Server} from 'node:http';
 import {join} from 'node:path';
 import type {Express} from 'express';
+import {pino} from 'pino';
+import {startUpkeep} from '../server/upkeep';
 import {type SampleCooperative, sampleCooperative} from './sample/sampleCooperative';
 import {loginSheet} from './server/loginSheet';
 import {previewServer} from './server/previewServer';
@@ -23,8 +25,13 @@ async function listen(server: Server): Promise<void> {
     }
 }
 
+/** Stops the chores of the cooperative that starting over replaces. */
+let stopUpkeep: (() => void) | undefined;
+
 async function newCooperative(): Promise<SampleCooperative> {
     const cooperative = await sampleCooperative(Date.now, 'en');
+    stopUpkeep?.();
+    stopUpkeep = startUpkeep(cooperative.context, pino());
     console.log(loginSheet(cooperative.activationCode));
     return cooperative;
 }

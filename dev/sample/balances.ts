@@ -3,14 +3,14 @@ import type {Cooperative} from './cooperative';
 import {COMPANY, HELENA, NEIGHBOURS, NEWCOMER, OTTO} from './people';
 import type {Timeline} from './timeline';
 
-export const CORN_AURORA = {code: '1010', name: 'Corn Aurora 310', isSeed: true, unit: 'bag'};
-export const CORN_BRISA = {code: '1040', name: 'Corn Brisa 220', isSeed: true, unit: 'bag'};
-export const BLACK_BEAN = {code: '1020', name: 'Black bean Tupi', isSeed: true, unit: 'bag'};
-export const SOYBEAN = {code: '1050', name: 'Soybean Iguaçu 58', isSeed: true, unit: 'bigBag'};
-const WHEAT = {code: '1030', name: 'Wheat Planalto 22', isSeed: true, unit: 'bag'};
-const BLACK_OAT = {code: '1060', name: 'Black oat Campeira', isSeed: true, unit: 't'};
-const FERTILISER = {code: '2010', name: 'Fertiliser 08-20-20', isSeed: false, unit: 't'};
-const INOCULANT = {code: '2020', name: 'Liquid inoculant', isSeed: false, unit: 'l'};
+export const CORN_AURORA = {code: 'CORN-310', name: 'Corn Aurora 310', isSeed: true, unit: 'bag'};
+export const CORN_BRISA = {code: 'CORN-220', name: 'Corn Brisa 220', isSeed: true, unit: 'bag'};
+export const BLACK_BEAN = {code: 'BEAN-TUPI', name: 'Black bean Tupi', isSeed: true, unit: 'bag'};
+export const SOYBEAN = {code: 'SOY-58', name: 'Soybean Iguaçu 58', isSeed: true, unit: 'bigBag'};
+const WHEAT = {code: 'WHEAT-22', name: 'Wheat Planalto 22', isSeed: true, unit: 'bag'};
+const BLACK_OAT = {code: 'OAT-CAMP', name: 'Black oat Campeira', isSeed: true, unit: 't'};
+const FERTILISER = {code: 'NPK-082020', name: 'Fertiliser 08-20-20', isSeed: false, unit: 't'};
+const INOCULANT = {code: 'INOC-LIQ', name: 'Liquid inoculant', isSeed: false, unit: 'l'};
 
 /** As they were before the sample's pickups, whose hand-outs add to `withdrawn`. */
 const CONTRACTS = [

@@ -23,6 +23,14 @@ test('Helena has exactly 40 bags of one seed remaining, none of them booked', as
     expect(items).toContainEqual(expect.objectContaining({product: 'Black bean Tupi', remaining: 40, booked: 0}));
 });
 
+test("Helena's next commitment is an instalment that is not due yet", async () => {
+    const cooperative = await sampleAt(THURSDAY);
+
+    const {commitment} = await cooperative.member(HELENA).get('/commitments/next');
+
+    expect(commitment).toMatchObject({amountCents: 18_400_00, status: 'open'});
+});
+
 test.each(STARTS)('started on a %s, Helena has one pickup ahead and four behind', async (_day, instant) => {
     const cooperative = await sampleAt(instant);
 
