@@ -25,6 +25,10 @@ export const enteredDateSchema = dateSchema.refine(isInThisCentury, 'outOfRange'
 
 export const enteredInstantSchema = instantSchema.refine(isInThisCentury, 'outOfRange');
 
+/** The years that the ERP's records may have. They hold history, so they reach further than what people enter. */
+export const FIRST_YEAR = 1900;
+export const LAST_YEAR = 2200;
+
 export function toInstant(epochMilliseconds: number): string {
     return new Date(epochMilliseconds).toISOString();
 }

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {FIRST_YEAR, LAST_YEAR} from '../../../domain/dates';
 import {loadSchema} from '../../../domain/reception';
 import {ticketPageSchema, totalsOf} from '../../../domain/tickets';
 import type {Context} from '../../context';
@@ -9,7 +10,7 @@ import {grantChecks} from '../grants/grantChecks';
 import {ticketQueries} from './queries';
 
 const ticketQuerySchema = z.object({
-    harvestYear: z.union([z.literal('latest'), z.coerce.number().int().min(1900).max(2200)]).optional(),
+    harvestYear: z.union([z.literal('latest'), z.coerce.number().int().min(FIRST_YEAR).max(LAST_YEAR)]).optional(),
     product: z.string().min(1).max(200).optional(),
     ...sortedQuerySchema.shape,
 });
