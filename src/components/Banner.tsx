@@ -1,12 +1,13 @@
 import {useTheme} from '@rneui/themed';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useAnnouncement} from '../hooks/useAnnouncement';
+import {useRoomForText} from '../hooks/useRoomForText';
 import {layout} from '../styles/layout';
 import {SIZES, type Tone} from '../styles/theme';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
-import {useAnnouncement} from '../hooks/useAnnouncement';
 
 export interface Action {
     label: string;
@@ -22,6 +23,8 @@ interface BannerProps {
     action?: Action;
 }
 
+const MIN_TEXT_WIDTH = 160;
+
 const ICONS: Record<Tone, IconName> = {
     primary: 'check-circle-outline',
     warning: 'alert-outline',
@@ -32,13 +35,14 @@ const ICONS: Record<Tone, IconName> = {
 
 export function Banner({tone, icon = ICONS[tone], lead, text, action}: BannerProps): ReactElement {
     const {colors} = useTheme().theme;
+    const roomForText = useRoomForText(MIN_TEXT_WIDTH);
     useAnnouncement(tone === 'error' ? text : undefined);
 
     return (
         <View style={[styles.banner, {backgroundColor: colors[`${tone}Tint`]}]}>
             <Icon name={icon} color={tone} size={20} />
             <View style={[layout.spread, styles.body]}>
-                <Text variant="caption" color={tone} role={tone === 'error' ? 'alert' : undefined} style={styles.text}>
+                <Text variant="caption" color={tone} role={tone === 'error' ? 'alert' : undefined} style={roomForText}>
                     {lead && (
                         <Text variant="label" color={tone}>
                             {lead} ·{' '}
@@ -67,7 +71,6 @@ const styles = StyleSheet.create({
         paddingHorizontal: 14,
     },
     body: {flex: 1, rowGap: 4, paddingVertical: 11},
-    text: {flexGrow: 1, flexShrink: 1, flexBasis: 160},
     // The touch target reaches into the banner's padding.
     action: {marginVertical: -11, minHeight: SIZES.touchTarget, minWidth: SIZES.touchTarget, justifyContent: 'center'},
     actionLabel: {textDecorationLine: 'underline'},

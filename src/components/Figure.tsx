@@ -15,3 +15,11 @@ export function Figure({value, suffix, variant = 'figure'}: FigureProps): ReactE
         </Text>
     );
 }
+
+/** `R$ 999,999.99` is the longest that fits a narrow phone at full size. */
+const LONGEST_AT_FULL_SIZE = 13;
+
+/** The type for a screen's main figure. */
+export function figureVariant(figure: string): 'figure' | 'headline' {
+    return figure.length > LONGEST_AT_FULL_SIZE ? 'headline' : 'figure';
+}

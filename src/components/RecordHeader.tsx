@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {layout} from '../styles/layout';
 import type {Tone} from '../styles/theme';
+import {figureVariant} from './Figure';
 import type {IconName} from './Icon';
 import {IconTile} from './IconTile';
 import {Tag} from './Tag';
@@ -25,7 +26,7 @@ export function RecordHeader({icon, tone, caption, figure, status}: RecordHeader
             <Text color="muted" align="center">
                 {caption}
             </Text>
-            <Text variant="figure" role="heading" align="center">
+            <Text variant={figureVariant(figure)} role="heading" align="center">
                 {figure}
             </Text>
             {status && <Tag {...status} />}

@@ -1,5 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useRoomForText} from '../hooks/useRoomForText';
 import {SIZES} from '../styles/theme';
 import {Caption} from './Caption';
 import {Icon} from './Icon';
@@ -19,11 +20,12 @@ export interface RowProps {
 }
 
 export function Row({leading, overline, title, subtitle, trailing, accessory, onPress}: RowProps): ReactElement {
+    const roomForWords = useRoomForText(SIZES.rowTitle);
     const content = (
         <>
             {leading}
             <View style={styles.body}>
-                <View style={styles.words}>
+                <View style={roomForWords}>
                     {overline ? <Caption>{overline}</Caption> : null}
                     <Text variant="strong">{title}</Text>
                     {subtitle ? <Caption>{subtitle}</Caption> : null}
@@ -60,6 +62,5 @@ const styles = StyleSheet.create({
         columnGap: 8,
         rowGap: 4,
     },
-    words: {flexGrow: 1, flexShrink: 1, flexBasis: 100},
     trailing: {maxWidth: '100%', alignItems: 'flex-end', gap: 1},
 });

@@ -6,6 +6,9 @@ import type {Selection} from './OptionSheet';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
+/** Past this, a word no longer fits a third of the screen, and would break in the middle. */
+const MAX_SCALE_IN_THIRDS = 1.3;
+
 export function Segmented<Value>({label, options, value, onChange}: Selection<Value>): ReactElement {
     const styles = useStyles();
     return (
@@ -20,7 +23,11 @@ export function Segmented<Value>({label, options, value, onChange}: Selection<Va
                         hitSlop={3}
                         onPress={() => onChange(option.value)}
                         style={[styles.segment, checked && styles.checked]}>
-                        <Text variant="label" color={checked ? 'primary' : 'text'} align="center">
+                        <Text
+                            variant="label"
+                            color={checked ? 'primary' : 'text'}
+                            align="center"
+                            maxFontSizeMultiplier={options.length > 2 ? MAX_SCALE_IN_THIRDS : undefined}>
                             {option.label}
                         </Text>
                     </Touchable>

@@ -85,5 +85,7 @@ export const SIZES = {
     fieldRadius: 12,
     control: 52,
     row: 56,
+    /** The least width in which a row's title still reads well. */
+    rowTitle: 112,
     touchTarget: 48,
 };

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import type {AccountBalance} from '../../../domain/statement';
 import {BandCard} from '../../components/BandCard';
 import {Caption} from '../../components/Caption';
+import {figureVariant} from '../../components/Figure';
 import {IconButton} from '../../components/IconButton';
 import {hasFailed, type Query} from '../../components/queries/query';
 import {Text} from '../../components/Text';
@@ -16,6 +17,7 @@ export function AvailableBalanceCard({query}: {query: Query<AccountBalance>}): R
     const formats = useFormats();
     const online = useOnline();
     const account = query.currentData;
+    const available = account ? formats.money(account.availableCents) : '—';
 
     function remark(): string {
         if (account) {
@@ -32,8 +34,8 @@ export function AvailableBalanceCard({query}: {query: Query<AccountBalance>}): R
         <BandCard style={layout.row}>
             <View accessible style={layout.fill}>
                 <Text color="mutedOnBand">{texts.title}</Text>
-                <Text variant="figure" color="onBand" numberOfLines={1} adjustsFontSizeToFit>
-                    {account ? formats.money(account.availableCents) : '—'}
+                <Text variant={figureVariant(available)} color="onBand" numberOfLines={1} adjustsFontSizeToFit>
+                    {available}
                 </Text>
                 <Caption color="mutedOnBand">{remark()}</Caption>
             </View>

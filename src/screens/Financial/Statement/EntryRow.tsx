@@ -4,8 +4,10 @@ import type {Entry} from '../../../../domain/statement';
 import {Caption} from '../../../components/Caption';
 import {Text} from '../../../components/Text';
 import {useFormats} from '../../../hooks/useFormats';
+import {useRoomForText} from '../../../hooks/useRoomForText';
 import {useTexts} from '../../../hooks/useTexts';
 import {layout} from '../../../styles/layout';
+import {SIZES} from '../../../styles/theme';
 import {useSignedMoney} from './useSignedMoney';
 
 /** Two lines and not a `Row`'s two columns, so that the long balance takes no width from the description. */
@@ -13,12 +15,13 @@ export function EntryRow({entry}: {entry: Entry}): ReactElement {
     const texts = useTexts().statement;
     const formats = useFormats();
     const signedMoney = useSignedMoney();
+    const roomForDescription = useRoomForText(SIZES.rowTitle);
     const isCredit = entry.amountCents > 0;
 
     return (
         <View accessible style={styles.row}>
             <View style={[layout.spread, styles.line]}>
-                <Text variant="strong" style={styles.description}>
+                <Text variant="strong" style={roomForDescription}>
                     {entry.description}
                 </Text>
                 <Text variant="strong" color={isCredit ? 'primary' : 'text'} style={styles.figure}>
@@ -36,6 +39,5 @@ export function EntryRow({entry}: {entry: Entry}): ReactElement {
 const styles = StyleSheet.create({
     row: {gap: 1, paddingHorizontal: 14, paddingVertical: 11},
     line: {alignItems: 'flex-start'},
-    description: {flexGrow: 1, flexShrink: 1, flexBasis: 112},
     figure: {flexShrink: 1, marginLeft: 'auto'},
 });

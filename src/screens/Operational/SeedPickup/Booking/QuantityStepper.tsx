@@ -8,11 +8,14 @@ import {IconButton} from '../../../../components/IconButton';
 import {Text} from '../../../../components/Text';
 import {Touchable} from '../../../../components/Touchable';
 import {useFormats} from '../../../../hooks/useFormats';
+import {useRoomForText} from '../../../../hooks/useRoomForText';
 import {useTexts} from '../../../../hooks/useTexts';
 import {FONTS, SIZES} from '../../../../styles/theme';
 import {readQuantity, tidyQuantity, writeQuantity} from './typedQuantity';
 
 const MAX_TYPED_LENGTH = 14;
+const DIGIT_WIDTH = 15;
+const MEASURE_WIDTH = 80;
 
 interface QuantityStepperProps {
     seed: Balance;
@@ -26,6 +29,9 @@ export function QuantityStepper({seed, typed, isWrong, onChange}: QuantitySteppe
     const texts = useTexts().booking;
     const formats = useFormats();
     const quantity = readQuantity(typed);
+    const measure = formats.measure(quantity, seed.unit);
+    // Sized for all that is free, so that the buttons stay where they are as the quantity changes.
+    const roomForQuantity = useRoomForText(String(seed.freeToBook).length * DIGIT_WIDTH + MEASURE_WIDTH);
     const isAll = quantity === seed.freeToBook;
 
     function setWithinBalance(wanted: number): void {
@@ -43,7 +49,7 @@ export function QuantityStepper({seed, typed, isWrong, onChange}: QuantitySteppe
                     onPress={() => setWithinBalance(sumOfQuantities([quantity, -1]))}
                 />
             </View>
-            <View style={[styles.box, isWrong && styles.wrong]}>
+            <View style={[roomForQuantity, styles.box, isWrong && styles.wrong]}>
                 <Input
                     aria-label={texts.quantityOf(seed.product)}
                     value={typed}
@@ -54,7 +60,7 @@ export function QuantityStepper({seed, typed, isWrong, onChange}: QuantitySteppe
                     style={styles.input}
                 />
                 <Text color="muted" style={styles.measure}>
-                    {formats.measure(quantity, seed.unit)}
+                    {measure}
                 </Text>
             </View>
             <View style={styles.step}>
@@ -83,7 +89,6 @@ const useStyles = makeStyles(({colors}) => ({
     step: {justifyContent: 'center', borderRadius: SIZES.fieldRadius, backgroundColor: colors.primaryTint},
     box: {
         flexGrow: 100,
-        flexBasis: 112,
         flexDirection: 'row',
         alignItems: 'center',
         borderColor: colors.outline,
@@ -92,7 +97,7 @@ const useStyles = makeStyles(({colors}) => ({
     },
     wrong: {borderColor: colors.error},
     input: {paddingLeft: 4, paddingRight: 6, fontFamily: FONTS.bold, fontSize: 22, textAlign: 'right'},
-    measure: {minWidth: '42%', paddingRight: 8},
+    measure: {minWidth: 62, paddingRight: 8},
     // It grows only when a narrow screen gives it a line of its own.
     all: {
         flexGrow: 1,
