@@ -37,8 +37,9 @@ export function Segmented<Value>({label, options, value, onChange}: Selection<Va
     );
 }
 
-const useStyles = makeStyles(({colors}) => ({
+const useStyles = makeStyles(({colors, mode}) => ({
     track: {flexDirection: 'row', padding: 3, borderRadius: SIZES.fieldRadius, backgroundColor: colors.neutralTint},
     segment: {flex: 1, minHeight: 44, justifyContent: 'center', paddingHorizontal: 4, borderRadius: 10},
-    checked: {backgroundColor: colors.surface},
+    // In the dark theme the surface is darker than the track, and alone would read as the choice not taken.
+    checked: {backgroundColor: colors.surface, borderColor: colors.primary, borderWidth: mode === 'dark' ? 1 : 0},
 }));

@@ -6,20 +6,24 @@ import type {Quote} from '../../../../domain/quotes';
 import {Caption} from '../../../components/Caption';
 import {Text} from '../../../components/Text';
 import {useFormats} from '../../../hooks/useFormats';
+import {useRoomForText} from '../../../hooks/useRoomForText';
 import {useServices} from '../../../hooks/useServices';
 import {layout} from '../../../styles/layout';
 import {Change} from './Change';
 import {DelayedTag} from './DelayedTag';
 import {priceText} from './figures';
 
+const MIN_WORDS_WIDTH = 150;
+
 export function QuoteRow({quote}: {quote: Quote}): ReactElement {
+    const roomForWords = useRoomForText(MIN_WORDS_WIDTH);
     const formats = useFormats();
     const now = DateTime.fromMillis(useServices().clock());
 
     return (
         <View accessible style={styles.row}>
             <View style={layout.spread}>
-                <View style={[styles.words, styles.name]}>
+                <View style={[roomForWords, styles.name]}>
                     <Text variant="strong" style={layout.shrink}>
                         {quote.name}
                     </Text>
@@ -48,6 +52,5 @@ function shortMoment(formats: Formats, moment: DateTime, now: DateTime): string 
 
 const styles = StyleSheet.create({
     row: {gap: 1, paddingHorizontal: 14, paddingVertical: 12},
-    words: {flexGrow: 1, flexShrink: 1, flexBasis: 150},
     name: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6},
 });

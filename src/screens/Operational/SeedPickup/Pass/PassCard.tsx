@@ -61,6 +61,6 @@ export function PassCard({pickup}: {pickup: Pickup}): ReactElement {
 
 const useStyles = makeStyles(({colors}) => ({
     band: {rowGap: 8, paddingHorizontal: SIZES.margin, paddingVertical: 14, backgroundColor: colors.band},
-    scan: {alignItems: 'center', padding: 8, paddingBottom: 14},
-    code: {letterSpacing: 2},
+    scan: {alignItems: 'center', paddingHorizontal: 8, paddingVertical: 12},
+    code: {marginTop: 4, letterSpacing: 2},
 }));
