@@ -32,7 +32,7 @@ export function QuoteRow({quote}: {quote: Quote}): ReactElement {
                 <Text variant="strong">{priceText(formats, quote.price)}</Text>
             </View>
             <View style={layout.spread}>
-                <Caption style={styles.words}>
+                <Caption style={roomForWords}>
                     {quote.unit} · {shortMoment(formats, DateTime.fromISO(quote.asOf), now)}
                 </Caption>
                 <Change percent={quote.changePct} />
