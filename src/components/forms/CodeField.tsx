@@ -43,7 +43,6 @@ export function CodeField({label, problem, value, autoFocus, onChange}: CodeFiel
                     autoFocus={autoFocus}
                     autoComplete="one-time-code"
                     inputMode="numeric"
-                    caretHidden
                     style={[StyleSheet.absoluteFill, styles.unseen]}
                 />
             </View>
@@ -67,6 +66,6 @@ const useStyles = makeStyles(({colors}) => ({
     },
     next: {borderColor: colors.primary, borderWidth: 2},
     wrong: {borderColor: colors.error},
-    // iOS sends no touches to a view that is fully transparent.
+    // iOS sends no touches to a view that is fully transparent, and Android offers no Paste without a caret.
     unseen: {opacity: 0.02, color: 'transparent'},
 }));

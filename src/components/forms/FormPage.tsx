@@ -1,4 +1,5 @@
 import {type ReactElement, type ReactNode, useState} from 'react';
+import {Platform} from 'react-native';
 import {KeyboardAwareScrollView, KeyboardProvider, KeyboardStickyView} from 'react-native-keyboard-controller';
 import {usePageStyle} from '../../hooks/usePageStyle';
 import {useScreenInsets} from '../../navigation/useScreenInsets';
@@ -9,6 +10,9 @@ import {ActionBar} from '../ActionBar';
 /** Keeps a focused field's problem in sight too. */
 const ROOM_UNDER_FIELD = 56;
 
+/** On Android the navigation library shrinks the screen, and making room again would lift the action twice as high. */
+const KEYBOARD_COVERS_SCREEN = Platform.OS !== 'android';
+
 /** A screen with fields. The focused field and the main action both stay above the keyboard. */
 export function FormPage({action, children}: {action?: ReactNode; children: ReactNode}): ReactElement {
     const pageStyle = usePageStyle(Boolean(action));
@@ -18,6 +22,7 @@ export function FormPage({action, children}: {action?: ReactNode; children: Reac
     return (
         <KeyboardProvider statusBarTranslucent navigationBarTranslucent preserveEdgeToEdge preload={false}>
             <KeyboardAwareScrollView
+                enabled={KEYBOARD_COVERS_SCREEN}
                 bottomOffset={actionHeight + ROOM_UNDER_FIELD}
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={[pageStyle, layout.column]}>
@@ -25,6 +30,7 @@ export function FormPage({action, children}: {action?: ReactNode; children: Reac
             </KeyboardAwareScrollView>
             {action && (
                 <KeyboardStickyView
+                    enabled={KEYBOARD_COVERS_SCREEN}
                     offset={{opened: Math.max(bottom - SIZES.gap, 0)}}
                     onLayout={event => setActionHeight(event.nativeEvent.layout.height)}>
                     <ActionBar>{action}</ActionBar>
