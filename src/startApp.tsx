@@ -27,7 +27,7 @@ export function startApp(services: Services): RunningApp {
     let session: SessionFollower | undefined;
 
     async function launch(): Promise<void> {
-        services.navigation.setDefaultOptions(appWideOptions(texts));
+        services.navigation.setDefaultOptions(appWideOptions(texts, services.modalStyle));
         const isFirstLaunch = !(await isOnboardingDone(services));
         if (!session) {
             // iOS keeps the keychain when an app is deleted, and a new install must not wake up signed in.

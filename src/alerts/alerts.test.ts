@@ -1,6 +1,6 @@
 import {addNotification} from '../../test/app/notifications';
 import {newPhone} from '../../test/app/phone';
-import {phoneAtPass, phoneWithSeed} from '../../test/app/seeds';
+import {phoneAtPass, phoneWithSeed, startBooking} from '../../test/app/seeds';
 import {choose, tap, visible} from '../../test/app/user';
 import {addSlot, handOut} from '../../test/server/seeds';
 
@@ -36,6 +36,39 @@ describe('notifications', () => {
         await phone.tapAlert(`seed-pickups/${pickup.id}`);
 
         expect(visible().getByText(pickup.code)).toBeOnTheScreen();
+    });
+
+    test('an alert tapped before Android has rebuilt the window opens once it has', async () => {
+        const phone = await phoneWithSeed();
+        const pickup = await phone.addPickup();
+        await phone.launchSignedIn();
+        jest.spyOn(phone.services.navigation, 'push').mockReturnValueOnce(new Promise(() => {}));
+        await phone.tapAlert(`seed-pickups/${pickup.id}`);
+
+        await phone.rebuildWindow();
+
+        expect(visible().getByRole('button', {name: 'Cancel pickup'})).toBeOnTheScreen();
+    });
+
+    test('an alert that has opened does not open again in a rebuilt window', async () => {
+        const phone = await phoneWithSeed();
+        const pickup = await phone.addPickup();
+        await phone.launchSignedIn();
+        await phone.tapAlert(`seed-pickups/${pickup.id}`);
+
+        await phone.rebuildWindow();
+
+        expect(visible().getByText('Next seed pickup')).toBeOnTheScreen();
+    });
+
+    test('a tapped alert leaves an open form on top', async () => {
+        const phone = await phoneWithSeed();
+        await phone.launchSignedIn();
+        await startBooking();
+
+        await phone.tapAlert('notifications');
+
+        expect(visible().getByRole('button', {name: 'Choose a time'})).toBeOnTheScreen();
     });
 
     test('a tapped alert with no link opens the list', async () => {

@@ -9,6 +9,7 @@ interface HostedScreen {
     placement: Placement;
     navigation: ScreenNavigation;
     hasUnsentInput: RefObject<boolean>;
+    onBackButton: RefObject<(() => void) | undefined>;
 }
 
 export const ScreenContext = createContext<HostedScreen | null>(null);

@@ -7,7 +7,7 @@ import {useServices} from '../hooks/useServices';
 import {useTexts} from '../hooks/useTexts';
 import {layout} from '../styles/layout';
 import {DARK_THEME, LIGHT_THEME} from '../styles/theme';
-import {CLOSE_BUTTON, HARDWARE_BACK_BUTTON} from './options';
+import {CLOSE_BUTTON, HARDWARE_BACK_BUTTON, themeOptions} from './options';
 import type {Router} from './router';
 import {type Placement, ScreenContext} from './ScreenContext';
 import {useButtonPress} from './topBar';
@@ -20,19 +20,26 @@ interface ScreenHostProps {
     children: ReactNode;
 }
 
-/** What surrounds every screen: its theme, its safe area, its status bar and, in a modal, the way out. */
+/** What surrounds every screen: its theme, its safe area, its native bars and, in a modal, the way out. */
 export function ScreenHost({router, componentId, placement, hasBand, children}: ScreenHostProps): ReactElement {
     const {navigation, dialogs} = useServices();
     const texts = useTexts().common;
     const isDark = useColorScheme() === 'dark';
     const hasUnsentInput = useRef(false);
+    const onBackButton = useRef<() => void>(undefined);
     const screen = useMemo(
-        () => ({componentId, placement, hasUnsentInput, navigation: router.navigationFrom(componentId, placement)}),
+        () => ({
+            componentId,
+            placement,
+            hasUnsentInput,
+            onBackButton,
+            navigation: router.navigationFrom(componentId, placement),
+        }),
         [router, componentId, placement],
     );
 
     useEffect(() => {
-        navigation.mergeOptions(componentId, {statusBar: {style: isDark || hasBand ? 'light' : 'dark'}});
+        navigation.mergeOptions(componentId, themeOptions(isDark, hasBand));
     }, [navigation, componentId, isDark, hasBand]);
 
     async function leaveModal(): Promise<void> {
@@ -41,7 +48,9 @@ export function ScreenHost({router, componentId, placement, hasBand, children}: 
         }
     }
     useButtonPress(componentId, CLOSE_BUTTON, leaveModal);
-    useButtonPress(componentId, HARDWARE_BACK_BUTTON, leaveModal);
+    useButtonPress(componentId, HARDWARE_BACK_BUTTON, () =>
+        onBackButton.current ? onBackButton.current() : leaveModal(),
+    );
 
     return (
         <GestureHandlerRootView style={layout.fill}>

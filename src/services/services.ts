@@ -1,12 +1,14 @@
 import type {ComponentType, Ref} from 'react';
 import type {RefreshControlProps} from 'react-native';
-import type {EventsRegistry, Navigation} from 'react-native-navigation';
+import type {EventsRegistry, Navigation, OptionsModalPresentationStyle} from 'react-native-navigation';
 import type {Clock} from '../../domain/dates';
 import type {Position} from '../../domain/units';
 
 /** Everything that the app needs from a phone. The entry point hands it to `startApp`. */
 export interface Services {
     navigation: NavigationService;
+    /** How iOS presents a modal. */
+    modalStyle?: OptionsModalPresentationStyle;
     clock: Clock;
     config: Config;
     device: Device;
@@ -39,10 +41,7 @@ type NavigationCommand =
     | 'dismissModal'
     | 'dismissAllModals';
 
-type NavigationEvent =
-    | 'registerComponentDidAppearListener'
-    | 'registerComponentDidDisappearListener'
-    | 'registerNavigationButtonPressedListener';
+type NavigationEvent = 'registerComponentDidAppearListener' | 'registerNavigationButtonPressedListener';
 
 export type NavigationEvents = {
     [Name in NavigationEvent]: (...listener: Parameters<EventsRegistry[Name]>) => {remove(): void};

@@ -62,6 +62,7 @@ export async function newPhone({languageTag = 'en-US', clockError = 0, member: d
         keychain: state.keychain,
         storage: state.storage,
         reminders: state.reminders,
+        webView: state.webView,
 
         /** A cold start. With `settled: false` it does not wait for the server's answers. */
         async launch({settled = true} = {}) {
@@ -84,6 +85,12 @@ export async function newPhone({languageTag = 'en-US', clockError = 0, member: d
             const {refreshToken} = await signIn(cooperative, account);
             state.keychain.set('session', JSON.stringify({refreshToken, member: {id: account.id, name: account.name}}));
             await phone.launchAtSignIn();
+        },
+
+        /** Android builds a new window around JavaScript that is still running. */
+        async rebuildWindow() {
+            await act(() => running.app.launch());
+            await settle();
         },
 
         async quit() {

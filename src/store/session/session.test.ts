@@ -1,4 +1,5 @@
 import {DAY, MINUTE} from '../../../domain/dates';
+import {pressBackButton} from '../../../test/app/backButton';
 import {newPhone} from '../../../test/app/phone';
 import {goOnToReview, phoneWithSeed, startBooking} from '../../../test/app/seeds';
 import {choose, enterCode, openFunction, pullToRefresh, tap, type, visible} from '../../../test/app/user';
@@ -122,6 +123,14 @@ describe('after 15 idle minutes', () => {
         await tap('Confirm pickup');
         return phone;
     }
+
+    test("Android's back button does not skip the prompt", async () => {
+        await phoneThatConfirmedTooLate();
+
+        await pressBackButton();
+
+        expect(visible().getByLabelText('6-digit code')).toBeOnTheScreen();
+    });
 
     test('the code finishes what the member was doing, with what they had typed', async () => {
         const phone = await phoneThatConfirmedTooLate();

@@ -4,6 +4,7 @@ import {type ExternalLink, siteOf} from '../../../../domain/externalLinks';
 import {useServices} from '../../../hooks/useServices';
 import {useTexts} from '../../../hooks/useTexts';
 import {useTitle, useTopBarAction} from '../../../navigation/topBar';
+import {useBackButton} from '../../../navigation/useBackButton';
 import {useNavigation} from '../../../navigation/useNavigation';
 import type {WebPageHandle, WebPageState} from '../../../services/services';
 import {layout} from '../../../styles/layout';
@@ -21,14 +22,17 @@ export function BrowserScreen({link}: {link: ExternalLink}): ReactElement {
     const [progress, setProgress] = useState(0);
     const [hasFailed, setHasFailed] = useState(false);
     const fail = useCallback(() => setHasFailed(true), []);
+    const canGoBack = page.canGoBack && !hasFailed;
+    const goBack = (): void => webPage.current?.goBack();
+    useBackButton(canGoBack ? goBack : undefined);
     useTitle(page.title || link.title);
     // In place of a modal's Cancel, since here there is nothing to cancel.
     useTopBarAction(texts.close, () => navigation.closeModal());
 
-    function follow({url, title, canGoBack}: WebPageState): void {
+    function follow(reached: WebPageState): void {
         // A web view also reports its blank pages, which are no place to retry or to hand to a browser.
-        if (siteOf(url)) {
-            setPage({url, title, canGoBack});
+        if (siteOf(reached.url)) {
+            setPage(reached);
         }
     }
 
@@ -58,11 +62,7 @@ export function BrowserScreen({link}: {link: ExternalLink}): ReactElement {
                     </>
                 )}
             </View>
-            <BrowserToolbar
-                url={page.url}
-                canGoBack={page.canGoBack && !hasFailed}
-                onBack={() => webPage.current?.goBack()}
-            />
+            <BrowserToolbar url={page.url} canGoBack={canGoBack} onBack={goBack} />
         </>
     );
 }

@@ -1,4 +1,5 @@
 import {act} from '@testing-library/react-native';
+import {pressBackButton} from '../../../../test/app/backButton';
 import {newPhone} from '../../../../test/app/phone';
 import {openFunction, tap, visible} from '../../../../test/app/user';
 
@@ -91,4 +92,24 @@ test('Close returns to the tiles', async () => {
     await tap('Close');
 
     expect(visible().getByRole('button', {name: RESEARCH.title})).toBeOnTheScreen();
+});
+
+describe("Android's back button", () => {
+    test('goes back a page, and leaves the browser open', async () => {
+        const phone = await openPlatform();
+        await act(async () => webPage().onNavigate(TRIALS));
+
+        await pressBackButton();
+
+        expect(phone.webView.goBack).toHaveBeenCalledTimes(1);
+        expect(visible().getByTestId('web-page')).toBeOnTheScreen();
+    });
+
+    test('closes the browser on its first page', async () => {
+        await openPlatform();
+
+        await pressBackButton();
+
+        expect(visible().getByRole('button', {name: RESEARCH.title})).toBeOnTheScreen();
+    });
 });
