@@ -3,6 +3,7 @@ import {createServer, type Server} from 'node:http';
 import {join} from 'node:path';
 import type {Express} from 'express';
 import {pino} from 'pino';
+import type {Language} from '../domain/languages';
 import {startUpkeep} from '../server/upkeep';
 import {type SampleCooperative, sampleCooperative} from './sample/sampleCooperative';
 import {loginSheet} from './server/loginSheet';
@@ -28,8 +29,8 @@ async function listen(server: Server): Promise<void> {
 /** Stops the chores of the cooperative that starting over replaces. */
 let stopUpkeep: (() => void) | undefined;
 
-async function newCooperative(): Promise<SampleCooperative> {
-    const cooperative = await sampleCooperative(Date.now, 'en');
+async function newCooperative(language: Language): Promise<SampleCooperative> {
+    const cooperative = await sampleCooperative(Date.now, language);
     stopUpkeep?.();
     stopUpkeep = startUpkeep(cooperative.context, pino());
     console.log(loginSheet(cooperative.activationCode));

@@ -17,7 +17,7 @@ export function Preview(): ReactElement {
 
     function startOver(): void {
         changeSettings({offline: false, locationDenied: false, notificationsDenied: false});
-        send('start-over');
+        send('start-over', {portuguese: settings.portuguese});
     }
 
     // A new key is a cold start, which a phone also makes when its language changes.

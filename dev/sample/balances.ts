@@ -3,14 +3,49 @@ import type {Cooperative} from './cooperative';
 import {COMPANY, HELENA, NEIGHBOURS, NEWCOMER, OTTO} from './people';
 import type {Timeline} from './timeline';
 
-export const CORN_AURORA = {code: 'CORN-310', name: 'Corn Aurora 310', isSeed: true, unit: 'bag'};
-export const CORN_BRISA = {code: 'CORN-220', name: 'Corn Brisa 220', isSeed: true, unit: 'bag'};
-export const BLACK_BEAN = {code: 'BEAN-TUPI', name: 'Black bean Tupi', isSeed: true, unit: 'bag'};
-export const SOYBEAN = {code: 'SOY-58', name: 'Soybean Iguaçu 58', isSeed: true, unit: 'bigBag'};
-const WHEAT = {code: 'WHEAT-22', name: 'Wheat Planalto 22', isSeed: true, unit: 'bag'};
-const BLACK_OAT = {code: 'OAT-CAMP', name: 'Black oat Campeira', isSeed: true, unit: 't'};
-const FERTILISER = {code: 'NPK-082020', name: 'Fertiliser 08-20-20', isSeed: false, unit: 't'};
-const INOCULANT = {code: 'INOC-LIQ', name: 'Liquid inoculant', isSeed: false, unit: 'l'};
+export const CORN_AURORA = {
+    code: 'CORN-310',
+    name: {en: 'Corn Aurora 310', pt: 'Milho Aurora 310'},
+    isSeed: true,
+    unit: 'bag',
+};
+export const CORN_BRISA = {
+    code: 'CORN-220',
+    name: {en: 'Corn Brisa 220', pt: 'Milho Brisa 220'},
+    isSeed: true,
+    unit: 'bag',
+};
+export const BLACK_BEAN = {
+    code: 'BEAN-TUPI',
+    name: {en: 'Black bean Tupi', pt: 'Feijão-preto Tupi'},
+    isSeed: true,
+    unit: 'bag',
+};
+export const SOYBEAN = {
+    code: 'SOY-58',
+    name: {en: 'Soybean Iguaçu 58', pt: 'Soja Iguaçu 58'},
+    isSeed: true,
+    unit: 'bigBag',
+};
+const WHEAT = {code: 'WHEAT-22', name: {en: 'Wheat Planalto 22', pt: 'Trigo Planalto 22'}, isSeed: true, unit: 'bag'};
+const BLACK_OAT = {
+    code: 'OAT-CAMP',
+    name: {en: 'Black oat Campeira', pt: 'Aveia-preta Campeira'},
+    isSeed: true,
+    unit: 't',
+};
+const FERTILISER = {
+    code: 'NPK-082020',
+    name: {en: 'Fertiliser 08-20-20', pt: 'Adubo 08-20-20'},
+    isSeed: false,
+    unit: 't',
+};
+const INOCULANT = {
+    code: 'INOC-LIQ',
+    name: {en: 'Liquid inoculant', pt: 'Inoculante líquido'},
+    isSeed: false,
+    unit: 'l',
+};
 
 /** As they were before the sample's pickups, whose hand-outs add to `withdrawn`. */
 const CONTRACTS = [
@@ -30,11 +65,11 @@ const CONTRACTS = [
     ...NEIGHBOURS.map(person => ({person, product: CORN_AURORA, contracted: 300, withdrawn: 0})),
 ];
 
-export function balances({importRows}: Cooperative, {at, beginning}: Timeline): void {
+export function balances({importRows, language}: Cooperative, {at, beginning}: Timeline): void {
     const rows = CONTRACTS.map(({person, product, contracted, withdrawn}) => ({
         registration: person.registration,
         product_code: product.code,
-        product: product.name,
+        product: product.name[language],
         is_seed: product.isSeed,
         unit: product.unit,
         contracted,

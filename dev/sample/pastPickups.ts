@@ -14,6 +14,8 @@ interface Trip {
     quantity: number;
 }
 
+const RAIN = {en: 'Unit closed for rain', pt: 'Unidade fechada por causa da chuva'};
+
 /** Helena's history: three hand-outs, the last of them short, and a trip that rain called off. */
 export function pastPickups(cooperative: Cooperative, {at, workday}: Timeline): void {
     const {office, counter, member} = cooperative;
@@ -35,7 +37,11 @@ export function pastPickups(cooperative: Cooperative, {at, workday}: Timeline): 
     }
 
     function rainedOff(trip: Trip): void {
-        const closure = {from: trip.start.startOf('day'), to: trip.start.endOf('day'), reason: 'Unit closed for rain'};
+        const closure = {
+            from: trip.start.startOf('day'),
+            to: trip.start.endOf('day'),
+            reason: RAIN[cooperative.language],
+        };
         bookAhead(trip);
         at(trip.start.minus({hours: 3}), () => office.post(`${unitPath}/closures`, closure));
     }

@@ -13,15 +13,16 @@ const RATES = {
     ],
 };
 
-export function quotes({importRows}: Cooperative, {at, now, workday}: Timeline): void {
+export function quotes({importRows, language}: Cooperative, {at, now, workday}: Timeline): void {
     const fresh = now.minus({minutes: 11}).toISO();
     const delayed = on(workday(-3), '17:00').toISO();
+    const unit = {en: '60 kg bag', pt: 'saca de 60 kg'}[language];
     const rows = [
-        {symbol: 'SOY', name: 'Soybean', unit: '60 kg bag', price: 128.5, change_pct: 0.8, as_of: fresh},
-        {symbol: 'CORN', name: 'Corn', unit: '60 kg bag', price: 61.2, change_pct: -0.4, as_of: fresh},
-        {symbol: 'WHEAT', name: 'Wheat', unit: '60 kg bag', price: 72, change_pct: 0.2, as_of: fresh},
-        {symbol: 'BARLEY', name: 'Barley', unit: '60 kg bag', price: 84, change_pct: -0.1, as_of: delayed},
-    ];
+        {symbol: 'SOY', name: {en: 'Soybean', pt: 'Soja'}, price: 128.5, change_pct: 0.8, as_of: fresh},
+        {symbol: 'CORN', name: {en: 'Corn', pt: 'Milho'}, price: 61.2, change_pct: -0.4, as_of: fresh},
+        {symbol: 'WHEAT', name: {en: 'Wheat', pt: 'Trigo'}, price: 72, change_pct: 0.2, as_of: fresh},
+        {symbol: 'BARLEY', name: {en: 'Barley', pt: 'Cevada'}, price: 84, change_pct: -0.1, as_of: delayed},
+    ].map(quote => ({...quote, name: quote.name[language], unit}));
 
     at(now, () => importRows('quotes', rows));
 }

@@ -54,8 +54,8 @@ export function panelRoutes(preview: PreviewServer): Router {
         response.sendStatus(204);
     });
 
-    router.post('/start-over', async (_request, response) => {
-        await preview.startOver();
+    router.post('/start-over', async (request, response) => {
+        await preview.startOver(request.body?.portuguese ? 'pt' : 'en');
         setServerMode('normal');
         response.sendStatus(204);
     });

@@ -1,4 +1,5 @@
 import express, {type Express} from 'express';
+import type {Language} from '../../domain/languages';
 import {type FaultSwitches, faultSwitches} from '../../test/fakeServer/faults';
 import type {SampleCooperative} from '../sample/sampleCooperative';
 import {panelRoutes} from './panelRoutes';
@@ -8,16 +9,19 @@ export interface PreviewServer {
     app: Express;
     cooperative: SampleCooperative;
     faults: FaultSwitches;
-    startOver(): Promise<void>;
+    /** Makes a new sample cooperative, whose own data is in that language. */
+    startOver(language: Language): Promise<void>;
 }
 
-export async function previewServer(newCooperative: () => Promise<SampleCooperative>): Promise<PreviewServer> {
+export async function previewServer(
+    newCooperative: (language: Language) => Promise<SampleCooperative>,
+): Promise<PreviewServer> {
     const preview: PreviewServer = {
         app: express(),
-        cooperative: await newCooperative(),
+        cooperative: await newCooperative('en'),
         faults: faultSwitches(),
-        async startOver() {
-            preview.cooperative = await newCooperative();
+        async startOver(language) {
+            preview.cooperative = await newCooperative(language);
         },
     };
 

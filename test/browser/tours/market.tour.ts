@@ -21,7 +21,7 @@ tour('market', async ({page, phone, server, texts, stop}) => {
     await stop('market-grain');
     await choose(texts.news.title);
     await stop('market-news');
-    await tap('Soybean firms');
+    await tap(/Soybean firms|Soja sobe/);
     await stop('market-article');
     await tap(texts.common.back);
 

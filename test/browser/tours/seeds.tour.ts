@@ -7,7 +7,7 @@ tour('balance', async ({page, phone, texts, stop}) => {
     await phone.openAs(HELENA);
     await tap(texts.home.myBalance);
     await stop('balance');
-    await tap('Corn Aurora 310');
+    await tap('Aurora 310');
     await stop('product');
     await tap(new RegExp(texts.balance.pickup('\\w{4}-')));
     await stop('pass-done');
@@ -24,11 +24,11 @@ tour('booking', async ({page, phone, server, texts, stop}) => {
 
     await phone.openAs(HELENA);
     await tap(texts.booking.shortTitle);
-    await page.getByRole('checkbox', {name: 'Corn Aurora 310'}).click();
-    await page.getByRole('checkbox', {name: 'Black bean Tupi'}).click();
-    await page.getByLabel(texts.booking.quantityOf('Black bean Tupi')).fill('41');
+    await page.getByRole('checkbox', {name: 'Aurora 310'}).click();
+    await page.getByRole('checkbox', {name: 'Tupi'}).click();
+    await page.getByRole('textbox', {name: 'Tupi'}).fill('41');
     await stop('book-too-much');
-    await page.getByLabel(texts.booking.quantityOf('Black bean Tupi')).fill('20');
+    await page.getByRole('textbox', {name: 'Tupi'}).fill('20');
     await stop('book-what');
 
     await tap(texts.booking.chooseTime);
