@@ -12,8 +12,11 @@ export const DAY = 24 * HOUR;
 /** A calendar date, `YYYY-MM-DD`. It stays a string so that no time zone can shift it. */
 export const dateSchema = z.iso.date();
 
+const WITH_SECONDS = z.regexes.datetime({offset: true});
+const WITHOUT_SECONDS = z.regexes.datetime({offset: true, precision: z.TimePrecision.Minute});
+
 /** A moment in ISO 8601, with `Z` or an offset. */
-export const instantSchema = z.iso.datetime({offset: true});
+export const instantSchema = z.stringFormat('date-time', text => WITH_SECONDS.test(text) || WITHOUT_SECONDS.test(text));
 
 /** A date that is entered with a year outside this century is a slip of the keyboard. */
 function isInThisCentury(dateOrInstant: string): boolean {

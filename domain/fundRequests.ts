@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {dateSchema, enteredDateSchema} from './dates';
 import {amountCentsSchema} from './money';
+import {mayBeLeftOut} from './optional';
 import {memberRequestSchema, referenceSchema} from './requests';
 
 /** R$ 10,000,000 */
@@ -14,7 +15,7 @@ export const newFundRequestSchema = z.object({
     amountCents: amountCentsSchema.max(MAX_FUND_CENTS),
     purpose: referenceSchema,
     desiredDate: enteredDateSchema,
-    holderId: referenceSchema.optional(),
+    holderId: mayBeLeftOut(referenceSchema),
 });
 export type NewFundRequest = z.infer<typeof newFundRequestSchema>;
 

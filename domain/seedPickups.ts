@@ -2,6 +2,7 @@ import type {DateTime} from 'luxon';
 import {z} from 'zod';
 import {productCodeSchema} from './balances';
 import {instantSchema} from './dates';
+import {mayBeLeftOut} from './optional';
 import {MAX_QUANTITY, MEASURES} from './quantities';
 import {referenceSchema} from './requests';
 import {slotSchema, unitPlaceSchema} from './units';
@@ -43,7 +44,7 @@ export const newPickupSchema = driverSchema.extend({
 });
 export type NewPickup = z.infer<typeof newPickupSchema>;
 
-export const pickupChangeSchema = driverSchema.extend({slotId: referenceSchema.optional()});
+export const pickupChangeSchema = driverSchema.extend({slotId: mayBeLeftOut(referenceSchema)});
 export type PickupChange = z.infer<typeof pickupChangeSchema>;
 
 export const pickupItemSchema = bookedItemSchema.extend({

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {IDENTIFIER_TYPES, isValidIdentifier, MAX_TYPED_IDENTIFIER_LENGTH} from './identifiers';
+import {mayBeLeftOut} from './optional';
 
 export const CODE_LENGTH = 6;
 export const MIN_PASSWORD_LENGTH = 8;
@@ -26,7 +27,10 @@ const identitySchema = z
     });
 export type Identity = z.infer<typeof identitySchema>;
 
-export const loginSchema = identitySchema.safeExtend({password: passwordSchema, deviceToken: tokenSchema.optional()});
+export const loginSchema = identitySchema.safeExtend({
+    password: passwordSchema,
+    deviceToken: mayBeLeftOut(tokenSchema),
+});
 export type Login = z.infer<typeof loginSchema>;
 
 export const activationSchema = identitySchema.safeExtend({
@@ -47,7 +51,7 @@ export const challengeAnswerSchema = z.object({
     challengeId: tokenSchema,
     code: codeSchema,
     trustDevice: z.boolean(),
-    deviceLabel: z.string().trim().max(100).optional(),
+    deviceLabel: mayBeLeftOut(z.string().trim().max(100)),
 });
 export type ChallengeAnswer = z.infer<typeof challengeAnswerSchema>;
 

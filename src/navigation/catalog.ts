@@ -1,3 +1,4 @@
+import type {FunctionLink} from '../../domain/links';
 import type {IconName} from '../components/Icon';
 import type {Texts} from '../locales/texts';
 import type {Tone} from '../styles/theme';
@@ -16,8 +17,7 @@ export const SECTION_TONES = {
 export type Section = keyof typeof SECTION_TONES;
 
 export interface AppFunction {
-    /** What notifications call it. */
-    link: string;
+    link: FunctionLink;
     section: Section;
     icon: IconName;
     screen: ScreenTaking<object>;

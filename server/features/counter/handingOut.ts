@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {productCodeSchema} from '../../../domain/balances';
+import {mayBeLeftOut} from '../../../domain/optional';
 import {MAX_QUANTITY, precisionProblem, toThousandths} from '../../../domain/quantities';
 import {MAX_ITEMS} from '../../../domain/seedPickups';
 import type {Context} from '../../context';
@@ -14,7 +15,7 @@ import type {StaffItem, StaffPickup} from '../seedPickups/schemas';
 const loadedItemSchema = z.object({productCode: productCodeSchema, quantity: z.number().min(0).max(MAX_QUANTITY)});
 
 /** Strict, because a misspelt `items` would otherwise record that everything left. */
-export const truckloadSchema = z.strictObject({items: z.array(loadedItemSchema).max(MAX_ITEMS).optional()});
+export const truckloadSchema = z.strictObject({items: mayBeLeftOut(z.array(loadedItemSchema).max(MAX_ITEMS))});
 type Truckload = z.infer<typeof truckloadSchema>;
 
 /** Records what really left, in one transaction. A load without items is the pickup as booked. */

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import type {FieldCodes} from '../../../domain/errors';
 import {registrationSchema} from '../../../domain/identifiers';
+import {mayBeLeftOut} from '../../../domain/optional';
 import type {Context} from '../../context';
 import {invalid} from '../../http/errors';
 import {accountQueries} from '../signIn/queries';
@@ -11,7 +12,7 @@ export const registrationsSchema = z.array(registrationSchema).min(1).max(MAX_RE
 
 /** Either some members or, said outright, all of them. */
 export const audienceSchema = z
-    .object({registrations: registrationsSchema.optional(), everyone: z.boolean().default(false)})
+    .object({registrations: mayBeLeftOut(registrationsSchema), everyone: mayBeLeftOut(z.boolean()).default(false)})
     .refine(({registrations, everyone}) => registrations || everyone, {path: ['registrations'], error: 'required'})
     .refine(({registrations, everyone}) => !(registrations && everyone), {path: ['everyone'], error: 'invalid'});
 

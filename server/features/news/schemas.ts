@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {enteredInstantSchema} from '../../../domain/dates';
 import {articleSchema} from '../../../domain/news';
+import {mayBeLeftOut} from '../../../domain/optional';
 import {filledText} from '../../http/staffRecords';
 
 const MAX_TITLE_LENGTH = 200;
@@ -12,6 +13,6 @@ export type StaffArticle = z.infer<typeof staffArticleSchema>;
 export const articleFieldsSchema = z.object({
     title: filledText(MAX_TITLE_LENGTH),
     body: filledText(MAX_BODY_LENGTH),
-    publishedAt: enteredInstantSchema.optional(),
+    publishedAt: mayBeLeftOut(enteredInstantSchema),
 });
 export type ArticleFields = z.infer<typeof articleFieldsSchema>;

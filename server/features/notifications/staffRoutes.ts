@@ -1,17 +1,15 @@
 import {z} from 'zod';
+import {readLink} from '../../../domain/links';
 import type {Context} from '../../context';
 import {type Route, staffRoute} from '../../http/route';
 import {filledText, optionalText} from '../../http/staffRecords';
 import {audienceSchema, namedMembers} from '../members/audience';
 import {announcer} from './announcer';
 
-/** A function of the app, such as `calendar`, or one of its records. A web address would open nothing. */
-const APP_LINK = /^[a-z-]+(\/[\w-]+)?$/;
-
 const announcementSchema = audienceSchema.safeExtend({
     title: filledText(120),
     body: filledText(500),
-    link: optionalText(100).refine(link => link === null || APP_LINK.test(link), 'invalidLink'),
+    link: optionalText(100).refine(link => link === null || readLink(link) !== undefined, 'invalidLink'),
 });
 
 export function notificationStaffRoutes(context: Context): Route[] {

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {instantSchema} from '../../../domain/dates';
 import {listOf} from '../../../domain/lists';
+import {mayBeLeftOut} from '../../../domain/optional';
 import type {Context} from '../../context';
 import {type Route, staffRoute} from '../../http/route';
 import {audienceSchema, namedMembers, registrationsSchema} from '../members/audience';
@@ -10,7 +11,7 @@ import {accountQueries} from './queries';
 
 const codeRequestSchema = z.object({
     registrations: registrationsSchema,
-    resetSecondFactor: z.boolean().default(false),
+    resetSecondFactor: mayBeLeftOut(z.boolean()).default(false),
 });
 
 const issuedCodeSchema = z.object({registration: z.string(), activationCode: z.string(), expiresAt: instantSchema});

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {dateSchema, DAY, enteredDateSchema, enteredInstantSchema, MINUTE} from '../../../domain/dates';
+import {mayBeLeftOut} from '../../../domain/optional';
 import {slotSchema} from '../../../domain/units';
 import {reasonSchema} from '../seedPickups/schemas';
 
@@ -47,9 +48,10 @@ export const slotPlanSchema = dateRangeSchema.safeExtend({
 });
 export type SlotPlan = z.infer<typeof slotPlanSchema>;
 
-export const slotChangeSchema = z.object({
-    capacity: z.int().min(0).max(MAX_CAPACITY).optional(),
-    closed: z.boolean().optional(),
+/** Strict, because a misspelt `closed` would otherwise answer 200 and leave the slot open. */
+export const slotChangeSchema = z.strictObject({
+    capacity: mayBeLeftOut(z.int().min(0).max(MAX_CAPACITY)),
+    closed: mayBeLeftOut(z.boolean()),
 });
 
 /** `to` is excluded. */

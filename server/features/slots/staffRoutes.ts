@@ -52,7 +52,9 @@ export function slotStaffRoutes(context: Context): Route[] {
             body: slotChangeSchema,
             reply: staffSlotSchema,
             handle({params, body}) {
-                const slot = {...slots.byId(params.id), ...body};
+                const stored = slots.byId(params.id);
+                const {capacity = stored.capacity, closed = stored.closed} = body;
+                const slot = {...stored, capacity, closed};
                 if (slot.capacity < slot.booked) {
                     throw invalid({capacity: 'belowBooked'});
                 }

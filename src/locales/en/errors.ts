@@ -33,6 +33,7 @@ export const fieldProblems = {
     tooShort: 'This is too short',
     tooLarge: 'This is too much',
     tooSmall: 'This is too little',
+    outOfRange: 'Check the year',
     invalidNumber: 'Invalid number',
     wrongCode: 'Wrong code. Check your authenticator and try again.',
     codeUsed: 'This code was already used. Wait for the next one.',

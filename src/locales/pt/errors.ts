@@ -32,6 +32,7 @@ export const fieldProblems: typeof en.fieldProblems = {
     tooShort: 'Texto curto demais',
     tooLarge: 'Valor alto demais',
     tooSmall: 'Valor baixo demais',
+    outOfRange: 'Confira o ano',
     invalidNumber: 'Número inválido',
     wrongCode: 'Código errado. Confira no autenticador e tente de novo.',
     codeUsed: 'Este código já foi usado. Espere o próximo.',
