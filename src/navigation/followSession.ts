@@ -1,10 +1,10 @@
+import {openTappedAlerts} from '../alerts/openTappedAlerts';
+import {pollNotifications} from '../alerts/pollNotifications';
+import {remindOfPickups} from '../alerts/remindOfPickups';
 import type {Services, Unsubscribe} from '../services/services';
 import {api} from '../store/api';
 import type {AppStore, RootState} from '../store/createStore';
 import {onChange} from '../store/onChange';
-import {openTappedAlerts} from '../alerts/openTappedAlerts';
-import {pollNotifications} from '../alerts/pollNotifications';
-import {remindOfPickups} from '../alerts/remindOfPickups';
 import type {Router} from './router';
 
 export interface SessionFollower {

@@ -79,6 +79,7 @@ export function QueryList<Item>({
                 initialNumToRender={FIRST_SCREENFUL}
                 onEndReached={continueAtEnd}
                 refreshControl={refreshControl}
+                automaticallyAdjustKeyboardInsets
                 keyboardShouldPersistTaps="handled"
                 keyboardDismissMode="on-drag"
                 contentContainerStyle={pageStyle}

@@ -36,6 +36,7 @@ export function HomeScreen(): ReactElement {
             <ScrollView
                 contentContainerStyle={styles.content}
                 refreshControl={refreshControl}
+                automaticallyAdjustKeyboardInsets
                 keyboardShouldPersistTaps="handled"
                 keyboardDismissMode="on-drag">
                 {isSearching && <SearchResults typed={typed.trim()} />}

@@ -3,7 +3,7 @@ import {type ErrorReply, UNREACHABLE} from '../../../domain/errors';
 import {tokensOrChallengeSchema} from '../../../domain/signIn';
 import type {AppThunk} from '../createStore';
 import {type Outcome, send} from '../send';
-import {endSession} from './sessionThunks';
+import {endSession, openSession} from './sessionThunks';
 import {wentIdle} from './sessionSlice';
 
 const IDLE: ErrorReply = {error: 'sessionIdle', message: 'The session is idle.'};
@@ -60,7 +60,7 @@ function renewTokens(call: BaseQueryApi): AppThunk<ErrorReply | undefined> {
         }
         // A member who signed out in the meantime must stay signed out.
         if (tokens.refreshToken() === refreshToken) {
-            await tokens.accept(reply);
+            await dispatch(openSession(reply));
         }
         return undefined;
     };

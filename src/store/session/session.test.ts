@@ -49,6 +49,14 @@ describe('tokens', () => {
         });
     });
 
+    test('a name that the cooperative has changed reaches Home with the next token', async () => {
+        const phone = await newPhone();
+
+        await phone.launchSignedIn({...phone.member, name: 'Her Former Name'});
+
+        expect(visible().getByRole('heading', {name: 'Helena Kruger'})).toBeOnTheScreen();
+    });
+
     test('crash reports are tagged with the member id', async () => {
         const phone = await newPhone();
 
