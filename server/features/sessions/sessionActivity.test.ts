@@ -8,13 +8,14 @@ function startSession() {
     const cooperative = newCooperative();
     const memberId = addMember(cooperative).id;
     const {sessionId} = sessions(cooperative).start({memberId, deviceId: null, language: 'en'});
+    const activity = sessionActivity(cooperative);
 
     return {
         cooperative,
         savedMoment: () => cooperative.db.prepare('SELECT last_active_at FROM sessions').pluck().get(),
         visitAfter(wait, {isActivity = true} = {}) {
             cooperative.advance(wait);
-            return sessionActivity(cooperative).visit(sessionId, {isActivity});
+            return activity.visit(sessionId, {isActivity});
         },
     };
 }
@@ -60,6 +61,16 @@ test('activity reaches the disk at most once a minute', () => {
     visitAfter(59 * SECOND);
 
     expect(savedMoment()).toBe(firstVisit);
+});
+
+test('a minute on, any request saves the activity that came before it', () => {
+    const {cooperative, visitAfter, savedMoment} = startSession();
+    visitAfter(SECOND);
+    const lastActivity = cooperative.clock();
+
+    visitAfter(MINUTE, {isActivity: false});
+
+    expect(savedMoment()).toBe(lastActivity);
 });
 
 test('saving before a stop keeps the exact moment for the next start', () => {

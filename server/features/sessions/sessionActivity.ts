@@ -3,13 +3,8 @@ import type {Context} from '../../context';
 
 const IDLE_LIMIT = 15 * MINUTE;
 
-/** A write to the disk on every request would cost more than the request itself. */
+/** A write to the disk costs more than a request, so everyone's activity is saved together. */
 const SAVE_INTERVAL = MINUTE;
-
-interface ActivityRow {
-    savedAt: number;
-    activeAt: number;
-}
 
 interface SessionActivity {
     /** The session's state as a request arrives. Activity keeps an active session so, and does not revive an idle one. */
@@ -26,21 +21,27 @@ export function sessionActivity({db, clock}: Context): SessionActivity {
             active_at INTEGER NOT NULL
         ) STRICT, WITHOUT ROWID
     `);
-    const selectActivity = db.prepare<{sessionId: string; now: number}, ActivityRow>(`
-        SELECT last_active_at AS savedAt, max(last_active_at, coalesce(active_at, 0)) AS activeAt
+    const selectActivity = db.prepare<{sessionId: string; now: number}, {activeAt: number}>(`
+        SELECT max(last_active_at, coalesce(active_at, 0)) AS activeAt
         FROM sessions LEFT JOIN unsaved_activity ON session_id = id
         WHERE id = :sessionId AND expires_at > :now
     `);
     const noteInMemory = db.prepare(`
         INSERT OR REPLACE INTO unsaved_activity (session_id, active_at) VALUES (:sessionId, :now)
     `);
-    const noteOnDisk = db.prepare('UPDATE sessions SET last_active_at = :now WHERE id = :sessionId');
     const saveUnsaved = db.prepare(`
         UPDATE sessions SET last_active_at = active_at
         FROM unsaved_activity
         WHERE session_id = id AND active_at > last_active_at
     `);
     const clearUnsaved = db.prepare('DELETE FROM unsaved_activity');
+    let savedAt = clock();
+
+    function saveAll(): void {
+        saveUnsaved.run();
+        clearUnsaved.run();
+        savedAt = clock();
+    }
 
     return {
         visit(sessionId, {isActivity}) {
@@ -53,14 +54,13 @@ export function sessionActivity({db, clock}: Context): SessionActivity {
                 return 'idle';
             }
             if (isActivity) {
-                const note = now - session.savedAt < SAVE_INTERVAL ? noteInMemory : noteOnDisk;
-                note.run({sessionId, now});
+                noteInMemory.run({sessionId, now});
+            }
+            if (now - savedAt >= SAVE_INTERVAL) {
+                saveAll();
             }
             return 'active';
         },
-        saveAll() {
-            saveUnsaved.run();
-            clearUnsaved.run();
-        },
+        saveAll,
     };
 }
