@@ -1,7 +1,8 @@
 import express, {type Express, type Request, type RequestHandler, type Response} from 'express';
-import type {z} from 'zod';
+import {z} from 'zod';
 import {defaultFieldCode, fieldCodesOf} from '../../domain/errors';
 import type {Context} from '../context';
+import {runAndUndo} from '../database/runAndUndo';
 import {auditTrail} from '../features/staff/auditTrail';
 import {authentication} from './authentication';
 import {invalid, Refusal} from './errors';
@@ -10,6 +11,8 @@ import {FileReply, type Input, type Route} from './route';
 
 // Every type is read as JSON, so that a body sent without its Content-Type is never taken for an empty one.
 const readJson = express.json({limit: '100kb', type: () => true});
+
+const dryRunSchema = z.object({dryRun: z.literal(true)});
 
 /** Gives each route the same steps: who calls, is the input well formed, handle, answer. */
 export function mountRoutes(app: Express, context: Context, routes: Route[]): void {
@@ -38,7 +41,12 @@ export function mountRoutes(app: Express, context: Context, routes: Route[]): vo
         }
         const prepared = await route.prepare?.(input);
         const handle = (): unknown => route.handle(input, prepared);
-        return route.method === 'get' ? handle() : audit.record(input, handle);
+        if (route.method === 'get') {
+            return handle();
+        }
+        // A dry run writes like the real thing, so the two cannot answer differently.
+        const isDryRun = dryRunSchema.safeParse(input.query).success;
+        return isDryRun ? runAndUndo(context.db, handle) : audit.record(input, handle);
     }
 
     for (const route of routes) {

@@ -36,6 +36,7 @@ function cropsImport(overrides = {}) {
 
     return {
         send: (names, query?) => importFile({office}, 'crops', ['name', ...names].join('\n'), query),
+        audited: () => context.db.prepare('SELECT path FROM audit_entries').pluck().all(),
         stored: () => context.db.prepare('SELECT name FROM imported_crops ORDER BY name').pluck().all(),
     };
 }
@@ -84,6 +85,15 @@ test('a dry run changes nothing', async () => {
     await crops.send(['soy'], {dryRun: true}).expect(200);
 
     expect(crops.stored()).toEqual([]);
+});
+
+test('only a real import leaves an audit entry', async () => {
+    const crops = cropsImport();
+
+    await crops.send(['soy'], {dryRun: true}).expect(200);
+    await crops.send(['soy'], {dryRun: false}).expect(200);
+
+    expect(crops.audited()).toEqual(['/admin/imports/crops?dryRun=false']);
 });
 
 test.each([

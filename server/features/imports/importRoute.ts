@@ -14,6 +14,7 @@ import {type NumberedRow, readRows, type RowSchema} from './readRows';
 const readBytes = express.raw({limit: MAX_FILE_SIZE, type: () => true});
 
 export const importQuerySchema = z.object({
+    // `mountRoutes` undoes the writes.
     dryRun: z.stringbool().default(false),
     decimal: z.enum(DECIMAL_MARKS).optional(),
 });
@@ -54,11 +55,7 @@ export function importRoute<Row, Query extends ImportQuery>(context: Context, ki
             refuseMisspeltDryRun(request);
             return readRows(fileText(request), kind.row(cellSchemas(context, query.decimal)), kind.key);
         },
-        handle({query}, rows) {
-            const write = (): number => writeRows(kind, rows, query);
-            const changed = query.dryRun ? runAndUndo(context, write) : write();
-            return {rows: rows.length, changed};
-        },
+        handle: ({query}, rows) => ({rows: rows.length, changed: writeRows(kind, rows, query)}),
     });
 }
 
@@ -68,14 +65,6 @@ function refuseMisspeltDryRun(request: Request): void {
     if (misspelt) {
         throw new Refusal('invalid', {fields: {[misspelt]: 'invalid'}, message: 'The parameter is spelt dryRun.'});
     }
-}
-
-/** A dry run writes like the real thing, so the two cannot answer differently. */
-function runAndUndo<Result>({db}: Context, write: () => Result): Result {
-    db.exec('SAVEPOINT dry_run');
-    const result = write();
-    db.exec('ROLLBACK TO dry_run');
-    return result;
 }
 
 function writeRows<Row, Query>(kind: ImportKind<Row, Query>, rows: Array<NumberedRow<Row>>, query: Query): number {
