@@ -1,3 +1,4 @@
+import type {Database} from 'better-sqlite3';
 import {MINUTE} from '../../../domain/dates';
 import type {Context} from '../../context';
 
@@ -5,6 +6,9 @@ const IDLE_LIMIT = 15 * MINUTE;
 
 /** A write to the disk costs more than a request, so everyone's activity is saved together. */
 const SAVE_INTERVAL = MINUTE;
+
+/** When each session was last active, between saves. Everything that uses a database has to see the same moments. */
+const unsavedByDatabase = new WeakMap<Database, Map<string, number>>();
 
 interface SessionActivity {
     /** The session's state as a request arrives. Activity keeps an active session so, and does not revive an idle one. */
@@ -14,47 +18,35 @@ interface SessionActivity {
 }
 
 export function sessionActivity({db, clock}: Context): SessionActivity {
-    // Holds the exact moment between saves. It is in memory, and shared by everything on this connection.
-    db.exec(`
-        CREATE TEMP TABLE IF NOT EXISTS unsaved_activity (
-            session_id TEXT PRIMARY KEY,
-            active_at INTEGER NOT NULL
-        ) STRICT, WITHOUT ROWID
+    const selectSaved = db.prepare<{sessionId: string; now: number}, {activeAt: number}>(`
+        SELECT last_active_at AS activeAt FROM sessions WHERE id = :sessionId AND expires_at > :now
     `);
-    const selectActivity = db.prepare<{sessionId: string; now: number}, {activeAt: number}>(`
-        SELECT max(last_active_at, coalesce(active_at, 0)) AS activeAt
-        FROM sessions LEFT JOIN unsaved_activity ON session_id = id
-        WHERE id = :sessionId AND expires_at > :now
+    const updateSaved = db.prepare(`
+        UPDATE sessions SET last_active_at = :activeAt WHERE id = :sessionId AND last_active_at < :activeAt
     `);
-    const noteInMemory = db.prepare(`
-        INSERT OR REPLACE INTO unsaved_activity (session_id, active_at) VALUES (:sessionId, :now)
-    `);
-    const saveUnsaved = db.prepare(`
-        UPDATE sessions SET last_active_at = active_at
-        FROM unsaved_activity
-        WHERE session_id = id AND active_at > last_active_at
-    `);
-    const clearUnsaved = db.prepare('DELETE FROM unsaved_activity');
+
+    const unsaved = unsavedByDatabase.get(db) ?? new Map<string, number>();
+    unsavedByDatabase.set(db, unsaved);
     let savedAt = clock();
 
-    function saveAll(): void {
-        saveUnsaved.run();
-        clearUnsaved.run();
+    const saveAll = db.transaction(() => {
+        unsaved.forEach((activeAt, sessionId) => updateSaved.run({sessionId, activeAt}));
+        unsaved.clear();
         savedAt = clock();
-    }
+    });
 
     return {
         visit(sessionId, {isActivity}) {
             const now = clock();
-            const session = selectActivity.get({sessionId, now});
-            if (!session) {
+            const saved = selectSaved.get({sessionId, now});
+            if (!saved) {
                 return 'ended';
             }
-            if (now - session.activeAt > IDLE_LIMIT) {
+            if (now - Math.max(saved.activeAt, unsaved.get(sessionId) ?? 0) > IDLE_LIMIT) {
                 return 'idle';
             }
             if (isActivity) {
-                noteInMemory.run({sessionId, now});
+                unsaved.set(sessionId, now);
             }
             if (now - savedAt >= SAVE_INTERVAL) {
                 saveAll();
