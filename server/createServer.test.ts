@@ -17,3 +17,12 @@ test('no reply may be cached', async () => {
 
     expect(reply.headers['cache-control']).toBe('no-store');
 });
+
+test('a browser may neither run nor frame a reply', async () => {
+    const reply = await newCooperative().anonymous.get('/nothing-here');
+
+    expect(reply.headers).toMatchObject({
+        'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+        'x-content-type-options': 'nosniff',
+    });
+});

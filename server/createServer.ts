@@ -1,5 +1,4 @@
 import express, {type Express, type RequestHandler} from 'express';
-import helmet from 'helmet';
 import {type Logger, pino} from 'pino';
 import type {Context} from './context';
 import {answerErrors} from './http/errors';
@@ -9,17 +8,22 @@ import {allRoutes} from './routes';
 export function createServer(context: Context, log: Logger = pino({level: context.settings.LOG_LEVEL})): Express {
     const app = express();
     app.set('trust proxy', context.settings.TRUST_PROXY);
+    app.set('x-powered-by', false);
     // Nothing is cached, so an ETag would be hashed for nobody.
     app.set('etag', false);
-    app.use(helmet(), forbidCaching, logRequests(log));
+    app.use(setSafetyHeaders, logRequests(log));
     mountRoutes(app, context, allRoutes(context));
     app.use(answerErrors(log));
     return app;
 }
 
-/** Keeps a member's data out of the phone's HTTP cache, which signing out does not clear. */
-const forbidCaching: RequestHandler = (_request, response, next) => {
+/** The ones that matter to an API. A web page's full set would be longer than most replies. */
+const setSafetyHeaders: RequestHandler = (_request, response, next) => {
+    // Keeps a member's data out of the phone's HTTP cache, which signing out does not clear.
     response.setHeader('Cache-Control', 'no-store');
+    response.setHeader('Content-Security-Policy', "default-src 'none'; frame-ancestors 'none'");
+    response.setHeader('Strict-Transport-Security', 'max-age=31536000; includeSubDomains');
+    response.setHeader('X-Content-Type-Options', 'nosniff');
     next();
 };
 

@@ -49,7 +49,9 @@ export function mountRoutes(app: Express, context: Context, routes: Route[]): vo
         return isDryRun ? runAndUndo(context.db, handle) : audit.record(input, handle);
     }
 
-    for (const route of routes) {
+    // Express tries the routes in order, and nearly every request is a member's.
+    const staffLast = routes.toSorted((one, other) => Number(one.kind === 'staff') - Number(other.kind === 'staff'));
+    for (const route of staffLast) {
         const steps = [identify(route)];
         if (route.middleware) {
             steps.push(route.middleware);
