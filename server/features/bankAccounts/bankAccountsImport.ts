@@ -36,8 +36,8 @@ export function bankAccountsImport(context: Context): Route[] {
                 }),
             key: ['memberId', 'reference'],
             write(row) {
-                const account = {...selectActive.get(row), ...row};
-                return upsertIfChanged.run({...account, id: randomUUID(), active: account.active ?? 1}).changes > 0;
+                const account = {id: randomUUID(), ...selectActive.get(row), ...row};
+                return upsertIfChanged.run({...account, active: account.active ?? 1}).changes > 0;
             },
         }),
     ];

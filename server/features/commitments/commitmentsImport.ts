@@ -31,7 +31,7 @@ export function commitmentsImport(context: Context): Route[] {
                     status: cell.choice(COMMITMENT_STATUSES),
                 }),
             key: ['memberId', 'reference'],
-            write: row => upsertIfChanged.run({...row, id: randomUUID()}).changes > 0,
+            write: row => upsertIfChanged.run({id: randomUUID(), ...row}).changes > 0,
         }),
     ];
 }

@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {isValidIdentifier, normalizeIdentifier} from '../../../domain/identifiers';
 import {MAX_QUANTITY, type Measure, MEASURES} from '../../../domain/quantities';
 import type {Context} from '../../context';
+import {QuickZone} from '../../quickZone';
 import {type Cell, cellOf} from './cellOf';
 import {looseName} from './header';
 import {readDate, readInstant, readYear} from './moments';
@@ -45,6 +46,7 @@ export interface Cells {
 }
 
 export function cellSchemas({db, settings}: Context, mark?: DecimalMark): Cells {
+    const zone = new QuickZone(settings.TIME_ZONE);
     const selectMember = db.prepare<{registration: string}, {id: string}>(`
         SELECT id FROM members WHERE registration = :registration
     `);
@@ -76,7 +78,7 @@ export function cellSchemas({db, settings}: Context, mark?: DecimalMark): Cells 
         },
         year: cellOf(readYear),
         date: cellOf(readDate),
-        instant: cellOf(text => readInstant(text, settings.TIME_ZONE)),
+        instant: cellOf(text => readInstant(text, zone)),
         registration: cellOf(readRegistration),
         memberId: cellOf(readMemberId),
         optional: cell =>

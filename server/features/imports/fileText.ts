@@ -30,7 +30,8 @@ function decode(bytes: Buffer, charset: string): string {
     }
     try {
         // Unless it streams, Node 20 reads windows-1252 as Latin-1, which ruins dashes and curly quotes.
-        return decoder.decode(bytes, {stream: true}) + decoder.decode();
+        // Streaming takes several times the file's size in memory, so UTF-8 is read whole.
+        return decoder.decode(bytes, {stream: decoder.encoding !== 'utf-8'}) + decoder.decode();
     } catch {
         throw unreadableFile(
             `The file is not in ${decoder.encoding}. Send it with Content-Type: text/csv; charset=windows-1252.`,

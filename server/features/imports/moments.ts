@@ -1,4 +1,4 @@
-import {DateTime} from 'luxon';
+import {DateTime, type Zone} from 'luxon';
 import {dateSchema} from '../../../domain/dates';
 import {CellProblem} from './problems';
 
@@ -24,7 +24,7 @@ export function readDate(text: string): string {
 }
 
 /** Epoch milliseconds. Without an offset the time is that of `zone`, and without a time it is the start of the day. */
-export function readInstant(text: string, zone: string): number {
+export function readInstant(text: string, zone: Zone): number {
     const {date, time = '00:00'} = dateAndTime(text);
     const isoTime = time.replace(/^\d:/, '0$&').replace(/\s/g, '');
     const moment = DateTime.fromISO(`${date}T${isoTime}`, {zone});

@@ -61,7 +61,7 @@ export function ledgerPosting({db}: Context): LedgerPosting {
 
     return {
         find: key => selectEntry.get(key),
-        save: posting => upsertIfChanged.run({...posting, id: randomUUID()}).changes > 0,
+        save: posting => upsertIfChanged.run({id: randomUUID(), ...posting}).changes > 0,
         addUpFrom(memberId, date) {
             updateTotals.run({memberId, date});
         },

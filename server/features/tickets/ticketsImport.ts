@@ -4,9 +4,10 @@ import {LOAD_STATUSES, type LoadStatus} from '../../../domain/tickets';
 import {adjustmentOf, type Measurements} from '../../../domain/weights';
 import type {Context} from '../../context';
 import type {Route} from '../../http/route';
+import {type Cell, cellOf} from '../imports/cellOf';
 import type {Cells} from '../imports/cells';
 import {importQuerySchema, importRoute} from '../imports/importRoute';
-import {RowProblem} from '../imports/problems';
+import {CellProblem, RowProblem} from '../imports/problems';
 import type {RowSchema} from '../imports/readRows';
 
 /** Well above the heaviest road train. */
@@ -27,7 +28,7 @@ interface FileRow extends Partial<OptionalColumns> {
 }
 
 export function ticketsImport(context: Context): Route[] {
-    const selectUnit = context.db.prepare<FileRow>('SELECT 1 FROM units WHERE code = :unitCode');
+    const selectUnit = context.db.prepare<{code: string}>('SELECT 1 FROM units WHERE code = :code');
     const selectStored = context.db.prepare<FileRow, OptionalColumns>(`
         SELECT plate, gross_kg AS grossKg, tare_kg AS tareKg, moisture_pct AS moisturePct, impurity_pct AS impurityPct
         FROM tickets
@@ -50,17 +51,22 @@ export function ticketsImport(context: Context): Route[] {
             OR (gross_kg, tare_kg, moisture_pct, impurity_pct) IS NOT (:grossKg, :tareKg, :moisturePct, :impurityPct)
     `);
 
-    function write(row: FileRow): boolean {
-        if (!selectUnit.get(row)) {
-            throw new RowProblem('unit_code', `"${row.unitCode}" is not the code of a known unit.`);
+    function readUnitCode(code: string): string {
+        if (!selectUnit.get({code})) {
+            throw new CellProblem('is not the code of a known unit');
         }
-        const ticket = {...ALL_EMPTY, ...selectStored.get(row), ...row};
+        return code;
+    }
+
+    function write(row: FileRow): boolean {
+        // `id` comes first because Node 20 takes twenty times as long over an object that starts with a spread.
+        const ticket = {id: randomUUID(), ...ALL_EMPTY, ...selectStored.get(row), ...row};
         const {grossKg, tareKg} = ticket;
         if (grossKg !== null && tareKg !== null && tareKg > grossKg) {
             throw new RowProblem('tare_kg', `The tare (${tareKg} kg) is above the gross weight (${grossKg} kg).`);
         }
         const adjustedNetKg = adjustmentOf(ticket)?.adjustedNetKg ?? null;
-        return upsertIfChanged.run({...ticket, adjustedNetKg, id: randomUUID()}).changes > 0;
+        return upsertIfChanged.run({adjustedNetKg, ...ticket}).changes > 0;
     }
 
     return [
@@ -68,18 +74,18 @@ export function ticketsImport(context: Context): Route[] {
             kind: 'tickets',
             summary: 'Import delivery tickets, from one load at the scale to a whole harvest',
             query: importQuerySchema,
-            row: rowSchema,
+            row: cell => rowSchema(cell, cellOf(readUnitCode)),
             key: ['unitCode', 'harvestYear', 'number'],
             write,
         }),
     ];
 }
 
-function rowSchema(cell: Cells): RowSchema<FileRow> {
+function rowSchema(cell: Cells, unitCode: Cell<string>): RowSchema<FileRow> {
     const weight = cell.optional(cell.whole({max: MAX_WEIGHT_KG}));
     const percentage = cell.optional(cell.decimal({places: 2, max: 100}));
     return z.object({
-        unitCode: cell.code,
+        unitCode,
         harvestYear: cell.year,
         number: cell.code,
         memberId: cell.memberId,
