@@ -1,3 +1,5 @@
+const {availableParallelism} = require('node:os');
+
 const PUBLISHED_AS_MODULES = [
     '(jest-)?react-native',
     '@react-native',
@@ -14,6 +16,9 @@ const PUBLISHED_AS_MODULES = [
 process.env.TZ = 'America/Sao_Paulo';
 
 module.exports = {
+    // Jest leaves one core idle by default, which on two cores doubles the time. A worker takes up to 1 GB.
+    maxWorkers: Math.min(availableParallelism(), 6),
+    workerIdleMemoryLimit: '1GB',
     testTimeout: 60_000,
     projects: [
         {

@@ -1,6 +1,6 @@
 import {useImperativeHandle} from 'react';
 import {RefreshControl, View} from 'react-native';
-import {redrawingNavigation} from './redrawingNavigation';
+import {mockedNavigation} from './mockedNavigation';
 
 /** A phone's services, with the real navigation library on its own mock. Tests read and set the rest of it. */
 export function fakeServices({apiUrl, clock, languageTag}) {
@@ -19,7 +19,7 @@ export function fakeServices({apiUrl, clock, languageTag}) {
     };
 
     const services = {
-        navigation: redrawingNavigation,
+        navigation: mockedNavigation,
         clock,
         config: {apiUrl, privacyPolicyUrl: 'https://cooperative.example/privacy'},
         device: {appVersion: '1.0.0', label: 'Test phone', languageTag},

@@ -9,7 +9,6 @@ import {fakeServices} from './fakeServices';
 
 const phonesInUse = [];
 const openRequests = new Set();
-
 const appStateListeners = new Set();
 
 AppState.addEventListener.mockImplementation((_event, listener) => {
@@ -21,7 +20,9 @@ const realFetch = globalThis.fetch;
 globalThis.fetch = async request => {
     openRequests.add(request);
     try {
-        return await realFetch(request);
+        const response = await realFetch(request);
+        await response.clone().arrayBuffer();
+        return response;
     } finally {
         openRequests.delete(request);
     }

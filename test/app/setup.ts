@@ -17,3 +17,6 @@ beforeEach(() => {
 
 // Generous, because a busy machine must not fail a test. A passing test never waits this long.
 configure({asyncUtilTimeout: 15_000});
+
+// In development React records a stack for every element, and Jest's 100 frames make that most of a test's time.
+Error.stackTraceLimit = 5;
