@@ -15,7 +15,7 @@ interface Walker extends Fixtures {
     stop(name: string, options?: {loading: boolean}): Promise<void>;
 }
 
-/** A short walk, taken in every look. At each stop, `npm run screenshots` saves a picture and `npm test` runs axe. */
+/** A short walk. At each stop, `npm run screenshots` saves a picture in every look, and `npm test` runs axe in both themes. */
 export function tour(subject: string, walk: (walker: Walker) => Promise<void>): void {
     for (const [lookName, look] of Object.entries(LOOKS)) {
         test.describe(() => {
@@ -32,7 +32,12 @@ export function tour(subject: string, walk: (walker: Walker) => Promise<void>): 
                             animations: 'disabled',
                         });
                     } else {
-                        expect.soft(await accessibilityProblems(page), `labels and contrast at ${name}`).toEqual([]);
+                        for (const dark of [true, false]) {
+                            await phone.set({dark});
+                            await untilDrawn(page);
+                            const where = `labels and contrast at ${name}, ${dark ? 'dark' : 'light'}`;
+                            expect.soft(await accessibilityProblems(page), where).toEqual([]);
+                        }
                     }
                 };
 
@@ -40,6 +45,10 @@ export function tour(subject: string, walk: (walker: Walker) => Promise<void>): 
             });
         });
     }
+}
+
+function untilDrawn(page: Page): Promise<unknown> {
+    return page.evaluate(() => new Promise(resolve => requestIdleCallback(resolve)));
 }
 
 /** Answers with a function that waits until no request has been open for a moment. */
