@@ -32,7 +32,7 @@ export function mountRoutes(app: Express, context: Context, routes: Route[]): vo
     }
 
     async function run(route: Route, request: Request, response: Response): Promise<unknown> {
-        const input = {...readInput(route, request), ...response.locals.caller};
+        const input = {request, ...readInput(route, request), ...response.locals.caller};
         if (route.kind === 'idempotent') {
             return once(route, input);
         }
@@ -68,12 +68,11 @@ export function mountRoutes(app: Express, context: Context, routes: Route[]): vo
     });
 }
 
-function readInput(route: Route, request: Request): Input {
+function readInput(route: Route, request: Request): Omit<Input, 'request'> {
     return {
         params: route.params && parse(route.params, request.params),
         query: route.query && parse(route.query, request.query),
         body: route.body && parse(route.body, request.body ?? {}),
-        request,
     };
 }
 
