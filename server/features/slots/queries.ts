@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import type {Slot} from '../../../domain/units';
 import type {Context} from '../../context';
 import {found} from '../../http/errors';
+import {QuickZone} from '../../quickZone';
 import {bookingWindow, localTimesOf, type Period} from './schedule';
 import type {StaffSlot} from './schemas';
 
@@ -76,9 +77,10 @@ export function slotQueries({db, clock}: Context): SlotQueries {
         within: period => selectWithin.all(period).map(toStaffSlot),
         byId: id => toStaffSlot(found(selectById.get({id}))),
         addMissing({unitCode, timeZone, periods, capacity}) {
+            const zone = new QuickZone(timeZone);
             let added = 0;
             for (const period of periods) {
-                const localTimes = localTimesOf(period, timeZone);
+                const localTimes = localTimesOf(period, zone);
                 added += insertSlot.run({id: randomUUID(), unitCode, capacity, ...period, ...localTimes}).changes;
             }
             return added;
@@ -88,8 +90,9 @@ export function slotQueries({db, clock}: Context): SlotQueries {
         },
         closeWithin: period => closeSlots.run(period).changes,
         showInTimeZone(unitCode, timeZone) {
+            const zone = new QuickZone(timeZone);
             for (const slot of selectPeriods.all({unitCode})) {
-                updateLocalTimes.run({id: slot.id, ...localTimesOf(slot, timeZone)});
+                updateLocalTimes.run({id: slot.id, ...localTimesOf(slot, zone)});
             }
         },
     };

@@ -1,7 +1,8 @@
-import {DateTime} from 'luxon';
+import {DateTime, type Zone} from 'luxon';
 import {DAY, MINUTE, toDate, toOffsetInstant} from '../../../domain/dates';
 import {cancelDeadline} from '../../../domain/seedPickups';
 import {invalid} from '../../http/errors';
+import {QuickZone} from '../../quickZone';
 import type {DateRange, SlotPlan} from './schemas';
 
 const BOOKING_HORIZON = 30 * DAY;
@@ -35,7 +36,8 @@ export function periodOfDates({from, to}: DateRange, zone: string): Period {
 }
 
 /** The period of each slot that a plan asks for. */
-export function periodsOfPlan(plan: SlotPlan, zone: string): Period[] {
+export function periodsOfPlan(plan: SlotPlan, timeZone: string): Period[] {
+    const zone = new QuickZone(timeZone);
     const dates = datesOfPlan(plan);
     if (dates.length * plan.times.length > MAX_SLOTS_IN_A_PLAN) {
         throw invalid({to: 'tooManySlots'});
@@ -53,7 +55,7 @@ function datesOfPlan({from, to, weekdays}: SlotPlan): string[] {
         .map(toDate);
 }
 
-export function localTimesOf(slot: Period, zone: string): LocalTimes {
+export function localTimesOf(slot: Period, zone: Zone): LocalTimes {
     const start = DateTime.fromMillis(slot.from, {zone});
     return {
         localStart: toOffsetInstant(start),
