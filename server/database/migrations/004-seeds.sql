@@ -92,7 +92,7 @@ FROM balances;
 -- Each item of a pickup beside its balance. Nothing remains of one booked in a unit that the product no longer has.
 CREATE VIEW seed_pickup_item_figures AS
 SELECT
-    items.*, pickups.code, pickups.status, balance.product,
+    items.*, pickups.code, pickups.member_id, pickups.status, balance.product,
     CASE
         WHEN pickups.status = 'booked' AND items.unit = balance.unit THEN max(min(items.quantity, balance.remaining), 0)
         ELSE 0
