@@ -23,6 +23,16 @@ test.each([
     expect(reply.status).toBe(status);
 });
 
+test('a token that has been used still expires', async () => {
+    const {cooperative, session} = await newSession();
+    await session.get('/trusted-devices').expect(200);
+    cooperative.advance(10 * MINUTE);
+
+    const reply = await session.get('/trusted-devices');
+
+    expect(reply.status).toBe(401);
+});
+
 test.each([
     ['an unsigned token', ({accessToken}) => jwt.sign(jwt.decode(accessToken), null, {algorithm: 'none'})],
     ['a token signed with another key', ({accessToken}) => jwt.sign(jwt.decode(accessToken), 'another key')],

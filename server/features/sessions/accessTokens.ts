@@ -9,8 +9,10 @@ import {deriveKey} from '../../secrets';
 const LIFETIME = 10 * MINUTE;
 const ALGORITHM = 'HS256';
 const AUDIENCE = 'tulha-members';
+const MAX_REMEMBERED = 50_000;
 
-const claimsSchema = z.object({sub: z.string(), sid: z.string()});
+const claimsSchema = z.object({sub: z.string(), sid: z.string(), exp: z.number()});
+type Claims = z.infer<typeof claimsSchema>;
 
 interface AccessTokens {
     issue(caller: MemberCaller): string;
@@ -21,6 +23,24 @@ export function accessTokens({clock, settings}: Context): AccessTokens {
     const key = deriveKey(settings.SERVER_SECRET, 'access tokens');
     const nowInSeconds = (): number => Math.floor(clock() / SECOND);
 
+    // A phone sends the same token with every request for ten minutes, so its signature is checked only once.
+    const remembered = new Map<string, Claims>();
+
+    function checkAndRemember(token: string): Claims | null {
+        if (remembered.size >= MAX_REMEMBERED) {
+            remembered.clear();
+        }
+        try {
+            const claims = claimsSchema.parse(
+                jwt.verify(token, key, {algorithms: [ALGORITHM], audience: AUDIENCE, clockTimestamp: nowInSeconds()}),
+            );
+            remembered.set(token, claims);
+            return claims;
+        } catch {
+            return null;
+        }
+    }
+
     return {
         issue: ({memberId, sessionId}) =>
             jwt.sign({sub: memberId, sid: sessionId, iat: nowInSeconds()}, key, {
@@ -29,18 +49,11 @@ export function accessTokens({clock, settings}: Context): AccessTokens {
                 expiresIn: LIFETIME / SECOND,
             }),
         verify(token) {
-            try {
-                const claims = claimsSchema.parse(
-                    jwt.verify(token, key, {
-                        algorithms: [ALGORITHM],
-                        audience: AUDIENCE,
-                        clockTimestamp: nowInSeconds(),
-                    }),
-                );
-                return {memberId: claims.sub, sessionId: claims.sid};
-            } catch {
+            const claims = remembered.get(token) ?? checkAndRemember(token);
+            if (!claims || claims.exp <= nowInSeconds()) {
                 throw new Refusal('signedOut');
             }
+            return {memberId: claims.sub, sessionId: claims.sid};
         },
     };
 }
