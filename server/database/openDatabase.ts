@@ -4,6 +4,9 @@ import Sqlite, {type Database} from 'better-sqlite3';
 
 const MIGRATIONS_FOLDER = join(__dirname, 'migrations');
 
+/** Holds the sessions, balances and open pickups of 30,000 members. */
+const CACHE_KIB = 64_000;
+
 /** Opens the file, or creates it, and brings it up to date. */
 export function openDatabase(path: string): Database {
     try {
@@ -13,6 +16,7 @@ export function openDatabase(path: string): Database {
         db.pragma('synchronous = FULL');
         db.pragma('foreign_keys = ON');
         db.pragma('temp_store = MEMORY');
+        db.pragma(`cache_size = -${CACHE_KIB}`);
         // One transaction, so that an upgrade that fails leaves a database that the previous release can open.
         db.transaction(migrate).immediate(db);
         return db;
