@@ -10,6 +10,8 @@ CREATE TABLE fund_requests (
     member_id TEXT NOT NULL REFERENCES members,
     -- The member, or someone who acted for them.
     requester_id TEXT NOT NULL REFERENCES members,
+    -- As it was then, because a registration can pass to another person.
+    requester_name TEXT NOT NULL,
     amount_cents INTEGER NOT NULL CHECK (amount_cents > 0),
     -- No foreign key: a request keeps its purpose, as it was worded, after staff change the list.
     purpose TEXT NOT NULL,

@@ -21,7 +21,7 @@ interface FundRequestQueries {
 const SELECT_REQUESTS = `
     SELECT ${REQUEST_COLUMNS},
         amount_cents AS amountCents, purpose, purpose_label AS purposeLabel, desired_date AS desiredDate,
-        requesters.id AS requesterId, requesters.registration AS requesterRegistration, requesters.name AS requesterName
+        requesters.id AS requesterId, requesters.registration AS requesterRegistration, requester_name AS requesterName
     FROM fund_requests AS requests
     JOIN members ON members.id = requests.member_id
     JOIN members AS requesters ON requesters.id = requests.requester_id
@@ -31,8 +31,10 @@ export function fundRequestQueries(context: Context): FundRequestQueries {
     const {db, clock} = context;
     const insertRequest = db.prepare(`
         INSERT INTO fund_requests
-            (id, member_id, requester_id, amount_cents, purpose, purpose_label, desired_date, created_at)
-        VALUES (:id, :accountId, :requesterId, :amountCents, :purpose, :purposeLabel, :desiredDate, :now)
+            (id, member_id, requester_id, requester_name, amount_cents, purpose, purpose_label, desired_date, created_at)
+        SELECT :id, :accountId, id, name, :amountCents, :purpose, :purposeLabel, :desiredDate, :now
+        FROM members
+        WHERE id = :requesterId
     `);
     const selectPage = db.prepare<{memberId: string; accountId: string; cursor: number}, FundRequestRow>(`
         ${SELECT_REQUESTS}

@@ -2,7 +2,7 @@ import {activate, issueActivationCode, logIn, newAccount, newSession, repeated} 
 import {newFamily} from '../../../test/server/grants';
 import {importMember} from '../../../test/server/imports';
 import {addMember, ANOTHER_TAX_ID} from '../../../test/server/members';
-import {cooperativeWithAsker, moveThrough, ON_FILE} from '../../../test/server/requests';
+import {cooperativeWithAsker, cooperativeWithDelegate, moveThrough, ON_FILE} from '../../../test/server/requests';
 
 function passToAnotherPerson(cooperative, member, cells = {}) {
     return importMember(cooperative, member, {tax_id: ANOTHER_TAX_ID, ...cells}).expect(200);
@@ -112,4 +112,13 @@ describe.each(['/notifications', '/update-requests'])('%s', path => {
 
         expect(await member.list(path)).toHaveLength(1);
     });
+});
+
+test("a holder's old fund request still names the delegate who made it", async () => {
+    const {cooperative, holder, delegate} = cooperativeWithDelegate();
+    await delegate.askForFunds({holderId: holder.id});
+
+    await importMember(cooperative, delegate, {tax_id: ANOTHER_TAX_ID, name: 'Ademir Zanella'}).expect(200);
+
+    expect(await holder.list('/fund-requests')).toMatchObject([{delegateName: 'Marta S.'}]);
 });
