@@ -121,3 +121,12 @@ describe('asOf', () => {
         expect(reply.status).toBe(200);
     });
 });
+
+test('a contract that the ERP ends with zeros leaves the list', async () => {
+    const cooperative = newCooperative();
+    const member = memberWithSeed(cooperative);
+
+    await importBalance(cooperative, member, {contracted: 0, withdrawn: 0});
+
+    expect((await member.get('/balances')).body.items).toEqual([]);
+});

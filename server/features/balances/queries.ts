@@ -36,7 +36,7 @@ export function balanceQueries({db}: Context): BalanceQueries {
     const selectBalances = db.prepare<{memberId: string}, BalanceRow>(`
         SELECT product_code, product, is_seed, unit, contracted, withdrawn, remaining, booked
         FROM balance_figures
-        WHERE member_id = :memberId
+        WHERE member_id = :memberId AND (contracted > 0 OR withdrawn > 0 OR booked > 0)
         ORDER BY product_code
     `);
     // The server's busiest query reads its rows as arrays, which takes about a third less time than objects.

@@ -5,6 +5,7 @@ import type {Cells} from '../imports/cells';
 import {importQuerySchema, importRoute} from '../imports/importRoute';
 
 export function grainStockImport(context: Context): Route[] {
+    const selectProducts = context.db.prepare<[], string>('SELECT DISTINCT product FROM grain_stock').pluck();
     const upsertIfChanged = context.db.prepare(`
         INSERT INTO grain_stock (member_id, product, harvest_year, for_sale, kilograms)
         VALUES (:memberId, :product, :harvestYear, :forSale, :kilograms)
@@ -19,7 +20,7 @@ export function grainStockImport(context: Context): Route[] {
             row: (cell: Cells) =>
                 z.object({
                     memberId: cell.optional(cell.memberId),
-                    product: cell.text(),
+                    product: cell.name(selectProducts.all()),
                     harvestYear: cell.year,
                     forSale: cell.yesNo,
                     tonnes: cell.thousandths(),

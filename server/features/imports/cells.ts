@@ -12,6 +12,8 @@ import {CellProblem} from './problems';
 const MAX_TEXT_LENGTH = 200;
 const MAX_CODE_LENGTH = 40;
 const MAX_REAIS = 10_000_000_000;
+/** `2.210`, `2 210` or `2210.0` */
+const FORMATTED_NUMBER = /^[1-9]\d{0,2}([.,\s]\d{3})+([.,]00?)?$|^[1-9]\d*[.,]00?$/;
 const TAB_OR_NO_BREAK_SPACE = /[\t\u00a0]/g;
 
 // A spreadsheet set to Portuguese rewrites true and false as verdadeiro and falso.
@@ -26,6 +28,8 @@ export interface Cells {
     text(maxLength?: number): Cell<string>;
     /** Short text that identifies something, such as a reference. */
     code: Cell<string>;
+    /** Text in a key. It keeps the spelling that it first had, so that `SOJA` is not a second row beside `Soja`. */
+    name(storedNames: string[]): Cell<string>;
     choice<const Value extends string>(values: readonly Value[], aliases?: Record<string, NoInfer<Value>>): Cell<Value>;
     measure: Cell<Measure>;
     yesNo: Cell<0 | 1>;
@@ -45,7 +49,13 @@ export interface Cells {
     optional<Value>(cell: Cell<Value>): z.ZodOptional<Cell<Value | null>>;
 }
 
-export function cellSchemas({db, settings}: Context, mark?: DecimalMark): Cells {
+/** What the sender has said about the file, where it could be read in two ways. */
+interface FileHints {
+    decimal?: DecimalMark;
+    exactCodes?: boolean;
+}
+
+export function cellSchemas({db, settings}: Context, {decimal: mark, exactCodes}: FileHints = {}): Cells {
     const zone = new QuickZone(settings.TIME_ZONE);
     const selectMember = db.prepare<{registration: string}, {id: string}>(`
         SELECT id FROM members WHERE registration = :registration
@@ -59,13 +69,24 @@ export function cellSchemas({db, settings}: Context, mark?: DecimalMark): Cells 
         return member.id;
     }
 
+    function readCode(text: string): string {
+        if (!exactCodes && FORMATTED_NUMBER.test(text)) {
+            throw new CellProblem(
+                'looks like a number that a spreadsheet formatted, and would count as a new code. ' +
+                    'Export the column as text, or send exactCodes=true if the code is written so',
+            );
+        }
+        return readText(text, MAX_CODE_LENGTH);
+    }
+
     function scaled(places: number, {max = MAX_QUANTITY, signed}: Range = {}): (text: string) => number {
         return text => readScaled(text, {places, max, signed}, mark);
     }
 
     return {
         text: (maxLength = MAX_TEXT_LENGTH) => cellOf(text => readText(text, maxLength)),
-        code: cellOf(text => readText(text, MAX_CODE_LENGTH)),
+        code: cellOf(readCode),
+        name,
         choice,
         measure: choice(MEASURES, {sc: 'bag', saca: 'bag'}),
         yesNo: cellOf(readYesNo),
@@ -88,6 +109,16 @@ export function cellSchemas({db, settings}: Context, mark?: DecimalMark): Cells 
                 .pipe(cell.nullable())
                 .optional(),
     };
+}
+
+function name(storedNames: string[]): Cell<string> {
+    const spellings = new Map(storedNames.map(stored => [looseName(stored), stored]));
+    return cellOf(text => {
+        const loose = looseName(text);
+        const spelling = spellings.get(loose) ?? readText(text, MAX_TEXT_LENGTH);
+        spellings.set(loose, spelling);
+        return spelling;
+    });
 }
 
 function choice<const Value extends string>(

@@ -29,7 +29,7 @@ export function looseName(name: string): string {
 }
 
 /** The header is the line that, split by one of the delimiters, names the most columns of this kind of file. */
-export function findTable(text: string, shape: Shape): Table {
+export function findTable(text: string, shape: Shape, key: string[]): Table {
     if (text === '') {
         throw unreadableFile('The file is empty.');
     }
@@ -40,7 +40,7 @@ export function findTable(text: string, shape: Shape): Table {
         throw unreadableFile(`The file has no header. Name its columns: ${fields.map(columnOf).join(', ')}.`);
     }
 
-    checkColumns(table, shape);
+    checkColumns(table, shape, key);
     return table;
 }
 
@@ -64,12 +64,15 @@ function asTable(start: CsvText, fields: string[]): Table {
     return {...start, positions, width: names.findLastIndex(name => name !== '') + 1};
 }
 
-function checkColumns({firstLine: line, positions}: Table, shape: Shape): void {
+function checkColumns({firstLine: line, positions, width}: Table, shape: Shape, key: string[]): void {
     const problems = problemList();
+    const hasUnknownColumns = width > positions.length;
     for (const [field, schema] of Object.entries(shape)) {
         const column = columnOf(field);
         const count = positions.filter(position => position.field === field).length;
-        const mayBeLeftOut = schema.safeParse(undefined).success;
+        // Under a name that is not known, an optional key would be lost, and its rows stored as someone else's.
+        const mayBeMisnamedKey = key.includes(field) && hasUnknownColumns;
+        const mayBeLeftOut = schema.safeParse(undefined).success && !mayBeMisnamedKey;
         if (count === 0 && !mayBeLeftOut) {
             problems.add({line, column, message: 'This column is missing from the header.'});
         }

@@ -136,7 +136,7 @@ test("the step before the rows gets the kind's own parameters", async () => {
 
     await crops.send(['soy'], {season: 'summer'});
 
-    expect(before).toHaveBeenCalledWith({dryRun: false, season: 'summer'}, [{name: 'soy'}]);
+    expect(before).toHaveBeenCalledWith({dryRun: false, exactCodes: false, season: 'summer'}, [{name: 'soy'}]);
 });
 
 test('the step after the rows gets only those that changed something', async () => {

@@ -17,6 +17,7 @@ export const importQuerySchema = z.object({
     // `mountRoutes` undoes the writes.
     dryRun: z.stringbool().default(false),
     decimal: z.enum(DECIMAL_MARKS).optional(),
+    exactCodes: z.stringbool().default(false),
 });
 type ImportQuery = z.infer<typeof importQuerySchema>;
 
@@ -53,7 +54,7 @@ export function importRoute<Row, Query extends ImportQuery>(context: Context, ki
         middleware: readBytes,
         prepare({request, query}) {
             refuseMisspeltDryRun(request);
-            return readRows(fileText(request), kind.row(cellSchemas(context, query.decimal)), kind.key);
+            return readRows(fileText(request), kind.row(cellSchemas(context, query)), kind.key);
         },
         handle: ({query}, rows) => ({rows: rows.length, changed: writeRows(kind, rows, query)}),
     });

@@ -19,7 +19,7 @@ export async function readRows<Row>(
     schema: RowSchema<Row>,
     key: Array<keyof Row & string>,
 ): Promise<Array<NumberedRow<Row>>> {
-    const table = findTable(text, schema.shape);
+    const table = findTable(text, schema.shape, key);
     refuseTooManyRows(table.text);
 
     const compiledSchema = z.compile(schema);

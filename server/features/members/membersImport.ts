@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {z} from 'zod';
-import {isValidIdentifier, normalizeIdentifier} from '../../../domain/identifiers';
+import {isValidIdentifier, MAX_TYPED_IDENTIFIER_LENGTH, normalizeIdentifier} from '../../../domain/identifiers';
 import type {Context} from '../../context';
 import type {Route} from '../../http/route';
 import {grantQueries} from '../grants/queries';
@@ -25,7 +25,7 @@ function memberRow(cell: Cells): RowSchema<MemberRow> {
         .object({
             registration: cell.registration,
             taxIdType: cell.choice(['individual', 'company'], {cpf: 'individual', cnpj: 'company'}),
-            taxId: cell.code,
+            taxId: cell.text(MAX_TYPED_IDENTIFIER_LENGTH),
             name: cell.text(),
             email: contact,
             phone: contact,

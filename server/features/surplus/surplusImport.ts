@@ -7,6 +7,7 @@ import {surplusQueries} from './queries';
 
 export function surplusImport(context: Context): Route[] {
     const surplus = surplusQueries(context);
+    const selectActivities = context.db.prepare<[], string>('SELECT DISTINCT activity FROM surplus_lines').pluck();
 
     return [
         importRoute(context, {
@@ -17,7 +18,7 @@ export function surplusImport(context: Context): Route[] {
                 z.object({
                     memberId: cell.memberId,
                     year: cell.year,
-                    activity: cell.text(),
+                    activity: cell.name(selectActivities.all()),
                     amount: cell.cents({signed: true}),
                 }),
             key: ['memberId', 'year', 'activity'],
