@@ -23,7 +23,7 @@ interface BannerProps {
     action?: Action;
 }
 
-const MIN_TEXT_WIDTH = 160;
+const MIN_TEXT_WIDTH = 200;
 
 const ICONS: Record<Tone, IconName> = {
     primary: 'check-circle-outline',

@@ -1,7 +1,7 @@
 export const balance = {
     title: 'Inputs & seeds balance',
     hint: 'Contracted, withdrawn and remaining',
-    keywords: 'seed contract fertiliser fertilizer pesticide bags left remaining withdrawn',
+    keywords: 'seed contract fertiliser fertilizer pesticide bags left remaining withdrawn soybean corn wheat bean',
     search: 'Search products',
     filters: {all: 'All', seeds: 'Seeds', inputs: 'Inputs'},
     none: {title: 'No contracts yet', hint: 'Inputs and seeds appear here once the cooperative records your contract.'},

@@ -3,7 +3,7 @@ import type * as en from '../en';
 export const balance: typeof en.balance = {
     title: 'Saldo de insumos',
     hint: 'Contratado, retirado e restante',
-    keywords: 'sementes contrato adubo fertilizante defensivo sacas restante retirado',
+    keywords: 'sementes contrato adubo fertilizante defensivo sacas restante retirado soja milho trigo feijão',
     search: 'Buscar produtos',
     filters: {all: 'Todos', seeds: 'Sementes', inputs: 'Insumos'},
     none: {
