@@ -11,7 +11,7 @@ import {storeSavedLists} from './store/saved/savedStorage';
 import {endSession, restoreSession} from './store/session/sessionThunks';
 import {watchPhone} from './store/watchPhone';
 
-export interface RunningApp {
+interface RunningApp {
     /** Shows the first screen. Android calls for it again whenever it has rebuilt the app's window. */
     launch(): Promise<void>;
     stop(): void;

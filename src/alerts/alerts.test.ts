@@ -1,6 +1,8 @@
+import {MINUTE} from '../../domain/dates';
 import {addNotification} from '../../test/app/notifications';
 import {newPhone} from '../../test/app/phone';
 import {phoneAtPass, phoneWithSeed, startBooking} from '../../test/app/seeds';
+import {allowTimeToSkip, skipTime} from '../../test/app/timers';
 import {choose, tap, visible} from '../../test/app/user';
 import {addSlot, handOut} from '../../test/server/seeds';
 
@@ -17,6 +19,17 @@ describe('notifications', () => {
         await phone.leaveAndReturn();
 
         expect(phone.services.alerts.show.mock.calls).toMatchObject([[{title: 'After the launch'}]]);
+    });
+
+    test('the open app looks for new ones every minute', async () => {
+        const phone = await newPhone();
+        allowTimeToSkip();
+        await phone.launchSignedIn();
+        addNotification(phone, {title: 'General meeting'});
+
+        await skipTime(MINUTE);
+
+        expect(phone.services.alerts.show.mock.calls).toMatchObject([[{title: 'General meeting'}]]);
     });
 
     test('a pass on show follows what staff did', async () => {

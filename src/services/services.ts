@@ -43,7 +43,7 @@ type NavigationCommand =
 
 type NavigationEvent = 'registerComponentDidAppearListener' | 'registerNavigationButtonPressedListener';
 
-export type NavigationEvents = {
+type NavigationEvents = {
     [Name in NavigationEvent]: (...listener: Parameters<EventsRegistry[Name]>) => {remove(): void};
 };
 

@@ -1,5 +1,6 @@
-import {newPhone, settle} from '../../../test/app/phone';
+import {newPhone} from '../../../test/app/phone';
 import {goOnToReview, phoneWithSeed, SEED_NAME, startBooking} from '../../../test/app/seeds';
+import {allowTimeToSkip, skipTime} from '../../../test/app/timers';
 import {openFunction, openTab, signInAs, tap, visible} from '../../../test/app/user';
 import {addAccount} from '../../../test/server/accounts';
 import {importBalance} from '../../../test/server/seeds';
@@ -108,12 +109,10 @@ test('a call with no answer gives up after 15 seconds, and offers Retry', async 
     await phone.launchSignedIn();
     await openTab('My Area');
     phone.server.setFault(NEVER_ANSWERS);
-    jest.useFakeTimers({advanceTimers: true, doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask']});
+    allowTimeToSkip();
     await tap('Support channels', {settled: false});
 
-    await jest.advanceTimersByTimeAsync(15_000);
-    jest.useRealTimers();
-    await settle();
+    await skipTime(15_000);
 
     expect(visible().getByRole('button', {name: 'Retry'})).toBeOnTheScreen();
 });

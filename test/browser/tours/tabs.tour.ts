@@ -4,6 +4,8 @@ import {tour} from '../support/tour';
 tour('tabs', async ({page, phone, texts, stop}) => {
     await phone.openAs(HELENA);
     await stop('home');
+    await page.getByRole('searchbox').fill('soja');
+    await stop('home-search');
 
     await page.getByRole('tab', {name: texts.tabs.Financial}).click();
     await stop('financial');

@@ -1,5 +1,5 @@
 import {launchAt, phoneAtFamilyLoads, phoneWithTickets, toggleFamilyGroup} from '../../../../test/app/harvest';
-import {settle} from '../../../../test/app/phone';
+import {allowTimeToSkip, skipTime} from '../../../../test/app/timers';
 import {choose, goBack, pullToRefresh, tap, visible} from '../../../../test/app/user';
 import {revokeGrant} from '../../../../test/server/grants';
 import {importTickets, IN_QUEUE} from '../../../../test/server/harvest';
@@ -9,22 +9,14 @@ import {SECOND} from '../../../../domain/dates';
 const ELEVEN_KM_FROM_CENTRAL = {latitude: -25.49, longitude: -51.46};
 
 describe('refreshing', () => {
-    beforeEach(() =>
-        jest.useFakeTimers({advanceTimers: true, doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask']}),
-    );
-    afterEach(() => jest.useRealTimers());
-
-    async function wait(milliseconds) {
-        jest.advanceTimersByTime(milliseconds);
-        await settle();
-    }
+    beforeEach(allowTimeToSkip);
 
     test('a load moves on by itself while the screen is in view', async () => {
         const phone = await phoneWithTickets([IN_QUEUE]);
         await launchAt(phone, 'Harvest reception');
         await importTickets(phone.cooperative, phone.member, [{load_status: 'weighing'}]);
 
-        await wait(15 * SECOND);
+        await skipTime(15 * SECOND);
 
         expect(visible().getByText('Weighing')).toBeOnTheScreen();
         expect(visible().getByLabelText('Step 3 of 5')).toBeOnTheScreen();
@@ -36,7 +28,7 @@ describe('refreshing', () => {
         await tap('Soybean · 48190');
         phone.server.requests.length = 0;
 
-        await wait(15 * SECOND);
+        await skipTime(15 * SECOND);
 
         expect(phone.server.requests).not.toContain('GET /loads');
     });
