@@ -2,7 +2,7 @@ import {act} from '@testing-library/react-native';
 import {Navigation} from 'react-native-navigation';
 import {HARDWARE_BACK_BUTTON} from '../../src/navigation/options';
 import {ScreenHost} from '../../src/navigation/ScreenHost';
-import {settle} from './phone';
+import {settle} from './settle';
 import {visible} from './user';
 
 // The navigation library's mock has no such button, so its listeners are called from here.

@@ -1,4 +1,4 @@
-import {settle} from './phone';
+import {settle} from './settle';
 
 afterEach(() => {
     jest.useRealTimers();

@@ -2,7 +2,7 @@ import {act, fireEvent, screen, waitFor, within} from '@testing-library/react-na
 import {Button, RefreshControl} from 'react-native';
 import {VISIBLE_SCREEN_TEST_ID} from 'react-native-navigation/Mock';
 import {nextCodeOf} from '../server/accounts';
-import {settle} from './phone';
+import {settle} from './settle';
 
 /** Queries within the screen on top. Covered screens stay mounted, so `screen` would find theirs too. */
 export function visible() {

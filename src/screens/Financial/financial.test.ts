@@ -1,6 +1,6 @@
 import {act} from '@testing-library/react-native';
 import {phoneWithMoney} from '../../../test/app/money';
-import {settle} from '../../../test/app/phone';
+import {settle} from '../../../test/app/settle';
 import {choose, openTab, pullToRefresh, tap, visible} from '../../../test/app/user';
 import {addGrant, revokeGrant} from '../../../test/server/grants';
 import {newFinances} from '../../../test/server/money';

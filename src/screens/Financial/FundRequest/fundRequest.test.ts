@@ -1,5 +1,5 @@
 import {DAY} from '../../../../domain/dates';
-import {settle} from '../../../../test/app/phone';
+import {settle} from '../../../../test/app/settle';
 import {openFundForm, phoneReadyToAsk, reviewFundRequest} from '../../../../test/app/requests';
 import {choose, openFunction, pullToRefresh, tap, type, visible} from '../../../../test/app/user';
 import {addGrant, revokeGrant} from '../../../../test/server/grants';

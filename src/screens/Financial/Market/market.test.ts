@@ -1,5 +1,6 @@
 import {DAY} from '../../../../domain/dates';
-import {newPhone, settle} from '../../../../test/app/phone';
+import {newPhone} from '../../../../test/app/phone';
+import {settle} from '../../../../test/app/settle';
 import {choose, openFunction, pullToRefresh, tap, visible} from '../../../../test/app/user';
 import {importFile} from '../../../../test/server/imports';
 import {importQuotes, importRates, putArticle} from '../../../../test/server/market';

@@ -1,5 +1,5 @@
 import {goOnToCode, phoneAtNewTransfer, phoneWithMoney} from '../../../../test/app/money';
-import {settle} from '../../../../test/app/phone';
+import {settle} from '../../../../test/app/settle';
 import {enterCode, goBack, tap, type, visible} from '../../../../test/app/user';
 import {WRONG_CODE} from '../../../../test/server/accounts';
 

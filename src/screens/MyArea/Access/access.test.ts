@@ -1,5 +1,6 @@
 import {waitFor} from '@testing-library/react-native';
-import {newPhone, settle} from '../../../../test/app/phone';
+import {newPhone} from '../../../../test/app/phone';
+import {settle} from '../../../../test/app/settle';
 import {choose, enterCode, openFunction, tap, type, visible} from '../../../../test/app/user';
 import {nextCodeOf, repeated, WRONG_CODE} from '../../../../test/server/accounts';
 import {addGrant, grantsOf} from '../../../../test/server/grants';

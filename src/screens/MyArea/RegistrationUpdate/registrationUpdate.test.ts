@@ -1,4 +1,4 @@
-import {settle} from '../../../../test/app/phone';
+import {settle} from '../../../../test/app/settle';
 import {openUpdateForm, phoneReadyToAsk} from '../../../../test/app/requests';
 import {openFunction, tap, type, visible} from '../../../../test/app/user';
 import {importMember} from '../../../../test/server/imports';
