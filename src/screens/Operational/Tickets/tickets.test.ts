@@ -107,7 +107,7 @@ describe('after a cold start with no signal', () => {
         await tap('Wheat · 2');
 
         expect(visible().getByText('17,280 kg')).toBeOnTheScreen();
-        expect(visible().getByText(/as of today/)).toBeOnTheScreen();
+        expect(visible().getByText(/^No connection · as of .*\d\d:\d\d$/)).toBeOnTheScreen();
     });
 
     test('the saved tickets can be filtered by product', async () => {
